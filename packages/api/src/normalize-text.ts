@@ -1,45 +1,41 @@
-/** Canonical spelling, then the slang and misspellings that stand for it. */
-const VARIANTS = {
-  "going to": ["gonna", "gunna", "imma", "ima", "finna"],
-  "kill myself": ["kms", "kys", "killmyself"],
-  "self harm": ["selfharm", "selfharming", "selfharmed"],
-  "want to": ["wanna", "wana", "wanta", "wantto"],
-  be: ["b"],
-  dead: ["ded"],
-  die: ["dye"],
-  dont: ["dnt"],
-  dying: ["dieing"],
-  kill: ["unalive", "unlive"],
-  killing: ["killin", "unaliving"],
-  life: ["lyf", "lyfe"],
-  live: ["liv"],
-  living: ["livin", "liveing"],
-  myself: ["meself", "mysef", "maself"],
-  nobody: ["noone", "no1"],
-  suicide: ["sewerslide", "sewercide"],
-  to: ["2"],
-  want: ["wnt"],
-  would: ["wud", "wld"],
+/** A canonical spelling, and a pattern for its slang, misspellings and stretched forms. */
+const SPELLING_VARIANTS = {
+  "going to": "gonna|gunna|imm?a|finna",
+  "kill myself": "kms|kys|killmyself",
+  "self harm": "selfharm[a-z]*|my self harm[a-z]*",
+  "want to": "wann?a|wantt?[ao]|want too",
+  anymore: "an+y?mo+re*|any (?:more|longer)",
+  be: "b",
+  better: "bet+(?:er|a|r)",
+  cant: "can ?not",
+  dead: "d+e+a+d+|ded",
+  die: "d+i+e+|dye(?= \\.| ?$)",
+  disappear: "dis+ap+ea?re?",
+  dont: "dnt|do not",
+  dying: "dieing",
+  kill: "k+[i*]*l+|k\\*+l*|una?live",
+  killing: "kil+ing?|unaliving",
+  life: "lyfe?",
+  live: "liv",
+  living: "livin|liveing",
+  myself:
+    "m+[yea](?:s+e+l+f+e?|slef|sefl|se?lf|sef|selv|eslf)|my self(?! (?:esteem|respect|control|worth|confidence|image))",
+  km: "\\d+ kms",
+  nobody: "no ?one|noi",
+  overdose: "over? ?do[sz]e?",
+  suicide:
+    "s(?:u+[ie*]*|iu|oo+i?|ew[ie]|\\*+i?)[cs]+[iy*]*e?d+(?:e*|i?[ae]l+y?|le|ality)|sewer ?[sc]l?id[eal]+",
+  to: "2",
+  want: "wnt",
+  without: "w o|with out|wihtout|withot",
+  would: "wud|wld",
 };
 
-const CANONICAL_SPELLINGS = new Map(
-  Object.entries(VARIANTS).flatMap(([canonical, variants]) =>
-    variants.map((variant) => [variant, canonical] as const),
-  ),
+const CANONICAL_SPELLINGS = Object.keys(SPELLING_VARIANTS);
+const VARIANT_PATTERN = new RegExp(
+  `\\b(?:(${Object.values(SPELLING_VARIANTS).join(")|(")}))\\b`,
+  "g",
 );
-
-/** Words that are recognised despite doubled or dropped repeats ("kil", "diiie") and digits ("k1ll"). */
-const KEYWORDS: Record<string, RegExp> = {
-  anymore: /^an+y?mo+re*$/,
-  better: /^bet+(?:er|a|r)$/,
-  dead: /^d+e+a+d+$/,
-  die: /^d+i+e+$/,
-  disappear: /^dis+ap+ea?re?$/,
-  kill: /^k+[i*]*l+$/,
-  myself: /^m+y+(?:s+e+l+f+e?|slef|sefl|slf|selv|esl?f)$/,
-  overdose: /^over?do[sz]e?$/,
-  suicide: /^s(?:u+[ie*]*|iu|oo+i?|ew[ie]|\*+i?)[cs]+[iy*]*e?d+(?:e*|i?[ae]l+y?|le|ality)$/,
-};
 
 const LOOKALIKE_LETTERS: Record<string, string> = {
   "0": "o",
@@ -51,12 +47,17 @@ const LOOKALIKE_LETTERS: Record<string, string> = {
   $: "s",
 };
 
-function normalizeWord(word: string): string {
-  const letters = /[a-z]/.test(word)
-    ? word.replace(/[01345@$]/g, (symbol) => LOOKALIKE_LETTERS[symbol] ?? symbol)
-    : word;
-  const keyword = Object.entries(KEYWORDS).find(([, pattern]) => pattern.test(letters));
-  return CANONICAL_SPELLINGS.get(word) ?? keyword?.[0] ?? letters.replaceAll("*", "");
+function removeDiacritics(text: string): string {
+  return text.normalize("NFKD").replace(/[\u0300-\u036f]/g, "");
+}
+
+function replaceLookalikes(text: string): string {
+  return text.replace(/[01345@$]/g, (symbol) => LOOKALIKE_LETTERS[symbol] ?? symbol);
+}
+
+/** `VARIANT_PATTERN` has one capture group per canonical spelling, in the same order. */
+function getCanonicalSpelling(variant: string, ...groups: unknown[]): string {
+  return CANONICAL_SPELLINGS[groups.indexOf(variant)] ?? variant;
 }
 
 /**
@@ -64,21 +65,15 @@ function normalizeWord(word: string): string {
  * by single spaces. Clause punctuation becomes the word ".".
  */
 export function normalizeText(text: string): string {
-  const words = text
-    .replace(/['`´‘’ʼ]/g, "")
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]|[\u00ad\u200b-\u200f\u2060\ufeff]/g, "")
+  return text
+    .replace(/['`´‘’ʼ\u00ad\u200b-\u200f\u2060\ufeff]/g, "")
+    .replace(/[\u0080-\uffff]+/g, removeDiacritics)
     .toLowerCase()
-    .replace(/([a-z])!(?=[a-z])/g, "$1i")
-    .match(/[a-z0-9@$*]+|[.,;:!?]/g);
-
-  return (words ?? [])
-    .map((word) => (/[.,;:!?]/.test(word) ? "." : normalizeWord(word)))
-    .join(" ")
-    .replace(/ +/g, " ")
-    .replace(/\bmy self\b(?! (?:esteem|respect|control|worth|confidence|image))/g, "myself")
-    .replace(/\bany (?:more|longer)\b/g, "anymore")
-    .replace(/\bno one\b/g, "nobody")
-    .replace(/\b(?:do|did|does) not\b/g, "dont")
-    .replace(/\bcan ?not\b/g, "cant");
+    .replace(/\b([a-z]{1,3})!(?=[a-z])/g, "$1i")
+    .replace(/[a-z][\d@$]+|[\d@$]+(?=[a-z])/g, replaceLookalikes)
+    .replace(/[.,;:!?]+/g, " . ")
+    .replace(/[^a-z\d*.]{2,}|[^a-z\d*. ]/g, " ")
+    .replace(VARIANT_PATTERN, getCanonicalSpelling)
+    .replaceAll("*", "")
+    .trim();
 }

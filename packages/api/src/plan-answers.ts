@@ -39,20 +39,24 @@ export function parseTriggers(list: string): Trigger[] {
   return TRIGGERS.filter((trigger) => ids.includes(trigger));
 }
 
-const triggerSchema = z.enum(TRIGGERS);
+/** Zod's default message quotes the rejected value, and errors must not contain answers. */
+function createOptionSchema<Option extends string>(options: readonly [Option, ...Option[]]) {
+  return z.enum(options, { message: `Expected one of: ${options.join(", ")}` });
+}
+
 const textSchema = z.string().trim().max(MAX_ANSWER_LENGTH);
 
 export const planAnswersSchema = z.strictObject({
   triggers: textSchema.refine(
-    (list) => splitList(list).every((id) => triggerSchema.safeParse(id).success),
+    (list) => splitList(list).every((id) => TRIGGERS.some((trigger) => trigger === id)),
     `Expected one or more comma-separated ids of: ${TRIGGERS.join(", ")}`,
   ),
-  previousAttempts: z.enum(PREVIOUS_ATTEMPT_OPTIONS),
-  longestQuitDuration: z.enum(QUIT_DURATION_OPTIONS),
+  previousAttempts: createOptionSchema(PREVIOUS_ATTEMPT_OPTIONS),
+  longestQuitDuration: createOptionSchema(QUIT_DURATION_OPTIONS),
   lastRelapseCause: textSchema,
   reasons: textSchema.min(1),
-  hasSupport: z.enum(SUPPORT_OPTIONS),
-  peakCravingPeriod: z.enum(CRAVING_PERIOD_OPTIONS),
+  hasSupport: createOptionSchema(SUPPORT_OPTIONS),
+  peakCravingPeriod: createOptionSchema(CRAVING_PERIOD_OPTIONS),
   alternativeActivities: textSchema,
 } satisfies Record<QuestionId, z.ZodType<string>>);
 
@@ -60,7 +64,7 @@ export type PlanAnswers = z.infer<typeof planAnswersSchema>;
 
 /** Strict, so that a request cannot carry an identifier. */
 export const planRequestSchema = z.strictObject({
-  kind: z.enum(HABIT_KINDS),
+  kind: createOptionSchema(HABIT_KINDS),
   answers: planAnswersSchema,
 });
 
