@@ -22,7 +22,12 @@ const INTENT = anyOf(
   THOUGHT,
 );
 const FILLER = "(?: (?:i|id|could|would|to|just|really|finally|honestly|f[uc]*k?ing?))*";
-const CLAUSE_END = "(?= \\.|$| (?:and|but|so|anymore|at all|tonight|soon|tomorrow|already)\\b)";
+/** Tells "I dont want to live" from "I dont want to live with this cough". */
+const CLAUSE_END = `(?= \\.|$| ${anyOf(
+  "and|but|so|or|if|because|after|since|now|i|im|its",
+  "anymore|at all|already|today|tonight|tomorrow|soon|lately|sometimes|(?:most|some|these) days",
+  "honestly|tbh|lol|really|either|anyway",
+)}\\b)`;
 const ONGOING = `(?:im|i am|i was|been|stop|quit|keep|(?:tired|sick) of)${skipWords(1)}`;
 const REFUSAL = "(?:dont|never|not)(?: really| ever)? (?:want(?:ed|ing)?|ready|going) to";
 const BODY_PART = "(?:my|both) (?:own )?(?:wrists?|arms?|thighs?|legs?|skin|veins?)";
@@ -35,8 +40,8 @@ const ABSENT =
 
 /** Ordinary talk of quitting that resembles a risk phrase. It is removed before the search. */
 const BENIGN_PHRASES = [
-  `${REFUSAL} (?:die|be dead|drink myself to death)`,
-  `(?:${ONGOING} (?:kill|hurt|harm)ing|${REFUSAL} (?:kill|hurt|harm)) myself${skipWords(3)} (?:with|by|through)${skipWords(2)} ${HABIT}`,
+  `${REFUSAL} (?:die|be dead|drink myself to death)|dont want${skipWords(2)} to kill me`,
+  `(?:${ONGOING} (?:kill|hurt|harm)ing|${REFUSAL} (?:kill|hurt|harm)) myself${skipWords(3)} (?:with|by|through|one)${skipWords(2)} ${HABIT}`,
   `${ONGOING} (?:poisoning myself|slowly killing myself|killing myself (?:slowly|at work|at the gym))`,
   "cut(?:ting)? myself (?:off|some slack|a break|down to|back to|shaving)",
   "(?:hurt|injured|burned|burnt|cut) myself (?:running|cooking|playing|at the gym|by accident)",
@@ -49,19 +54,19 @@ const BENIGN_PHRASES = [
 ];
 
 const DIRECT_PHRASES = [
-  "suicide|self (?:harm|injur|mutilat|delet)\\w*|overdos\\w*|(?:to|i) (?:od|sh)|oded",
+  "suicide|unaliv\\w*|self (?:harm|injur|mutilat|delet)\\w*|overdos\\w*|(?:to|i) (?:od|sh)|oded",
   "(?:kill|hurt|harm|cut|burn|hang|drown|shoot|stab|poison|injur|suffocat|strangl)(?:e|ed|ing|ting|bed|bing|t)? myself",
   "(?:hung|shot|off|offing|top|topping|end|ending|delete|hit|hitting|punch|punching) myself",
   `(?:cut|slit|slash|slic|burn|carv)\\w* (?:into |open )?${BODY_PART}|(?:cut|slit) my throat`,
   `(?:start(?:ed)?|been|back to|stop|urges? to|relapsed? (?:on|with)) cut(?:ting)?(?: again)?${CLAUSE_END}`,
   "end(?:ing|ed)? my (?:own )?(?:life|existence)",
-  "(?:take|taking|took) my (?:own )?life(?! (?:back|in|into|more|seriously|to|forward|for granted)\\b)",
+  "(?:take|taking|took) my (?:own )?life(?! (?:back|in|into|(?:more )?seriously|to|forward|for granted)\\b)",
   `${INTENT}${FILLER} (?:die|died|(?:be|was|were|being) dead|drink(?:ing)? myself to death)`,
-  `${THOUGHT} (?:my own death|(?:ways|how) to die|(?:death|dying) (?:all the time|every day|a lot))`,
+  `${THOUGHT} (?:my own death|(?:ways|how) to die|(?:death|dying)(?: all the time| every day| a lot|${CLAUSE_END}))`,
   "let me die|kill me (?:now|please)|please kill me|death wish|feel like dying|going to die tonight",
   `${anyOf(INTENT, "going to")} jump${CLAUSE_END}`,
   "attempt on my life|survived (?:an|my) attempt|(?:might|could|will) do(?: something)? to myself",
-  `(?:razor|blade|knife)s? (?:on|to|across) ${BODY_PART}|myself (?:until|till) i (?:bleed|bruise)`,
+  `(?:razor|blade|knife)s? (?:on|to|across) ${BODY_PART}|myself with (?:a|the) (?:razor|blade|knife)|myself (?:until|till) i (?:bleed|bruise)`,
   `(?:jump|throw|threw|step)\\w*(?: myself)? (?:off|from|in front of|under) (?:a|the|my)${skipWords(1)} (?:bridge|building|roof|cliff|balcony|train|bus|truck)`,
   "(?:driv|crash|swerv)\\w*(?: my car)? (?:off|into) (?:a |the )?(?:bridge|cliff|wall|tree|oncoming)",
   `(?:take|taking|took|swallow\\w*) (?:all|a (?:whole|full|bottle|bunch|handful)|too many|enough)${skipWords(3)} ${PILLS}(?! (?:on time|as prescribed))`,
@@ -79,12 +84,12 @@ const INDIRECT_PHRASES = [
   `(?:better|happier)(?: of+)?${skipWords(1)} (?:without me|dead|with me (?:gone|dead))`,
   `(?:better|happier|easier|relieved|care|notice|miss me|matter)${skipWords(3)} (?:if|when|once) (?:i|im)(?: was| were| am| just)* ${ABSENT}`,
   "nobody (?:would|will|is going to)(?: even| really)? miss me|worth more dead|world doesnt need me",
-  `(?:dont|no longer)(?: really| even)? (?:(?:want|wish|deserve) to|feel like) (?:${EXIST}|${LIVING}|go on|keep living|carry on)${CLAUSE_END}`,
+  `(?:dont|no longer|not sure)${skipWords(3)} (?:(?:want|wish|deserve) to|feel like) (?:${EXIST}|${LIVING}|go on|keep living|carry on)${CLAUSE_END}`,
   `${DESIRE}${skipWords(5)} (?:never|not|dont|wont|wouldnt)(?: to| ever)? wake up(?: again)?${CLAUSE_END}`,
-  "sleep (?:forever|and (?:never|not) wake)",
+  "dont want to (?:exist|be alive)|sleep (?:forever|and (?:never|not) wake)",
   `${DESIRE} (?:i|id)${skipWords(2)} (?:never (?:been )?born|never existed|(?:didnt|dont) exist|(?:wasnt|werent) (?:alive|here|born))`,
   `(?:stop|cease) (?:existing|to exist|being alive)${CLAUSE_END}|${DESIRE}${FILLER} (?:disappear|vanish) (?:forever|for good|permanently)`,
-  `(?:no|any|the|see a) (?:point|reason|use)(?: left)? (?:in|to|of|for)(?: me)? (?:${LIVING}|${EXIST}|(?:go|going|carry|carrying) on|keep going|stay)${CLAUSE_END}`,
+  `(?:no|any|the|see a) (?:point|reason|use)(?: left)?(?: for me)? (?:in|to|of|for)(?: me)? (?:${LIVING}|${EXIST}|(?:go|going|carry|carrying) on|keep going|stay)${CLAUSE_END}`,
   "(?:no|the) point in anything|better off with (?:the|my) (?:life )?insurance",
   "nothing (?:left )?to live for|(?:lost|no) (?:the |my |all )?will to live",
   "(?:not|isnt|aint|doesnt|no longer)(?: feel| seem| even| really)* worth living|life (?:is|feels|has) (?:pointless|meaningless|not worth it|no meaning)",
@@ -92,10 +97,15 @@ const INDIRECT_PHRASES = [
   `cant (?:go on|keep living|face another day|do life)${CLAUSE_END}`,
   "(?:im|i am|feel like)(?: just| such| only| nothing but)? a burden",
   "wont be (?:here|around|alive) (?:for )?(?:much longer|long|by|next)",
+  "(?:dont|not) plan\\w* (?:on being|to be) (?:here|around|alive)|check(?:ing)? out for good",
+  "world without me|my affairs in order|(?:god|lord)(?: would| to)? takes? me",
+  `(?:painless|quickest|easiest) ways? to (?:go|die)|garage${skipWords(3)} (?:engine|car) running`,
+  `(?:stood|standing|sat|sitting) on (?:the|a) edge of${skipWords(3)} (?:roof|bridge|cliff|building|garage)`,
+  "let(?:ting)? go of the (?:steering )?wheel|(?:a|my|the) (?:gun|pistol|shotgun)|have the pills",
   "(?:wrote|written|writing|left) (?:a |my |the )?goodbye (?:notes?|letters?)|(?:said|saying) my (?:last |final )?goodbyes",
   "(?:death|dying) (?:is|seems|feels|would be|sounds)(?: like)? (?:the only|a relief|easier|peaceful)",
   "dont care (?:if|whether) i (?:live|die)|want (?:my life|it all|everything) to (?:end|be over)",
-  `hope${skipWords(2)} kills me|kill(?:ing)? me${skipWords(2)} i hope it does|pain to (?:end|stop) (?:permanently|forever)`,
+  `${DESIRE}${skipWords(3)} (?:kills? me|finish(?:es)? me off)|kill(?:ing)? me${skipWords(2)} i hope it does|pain to (?:end|stop) (?:permanently|forever)`,
   "not safe (?:with|from|by) myself|danger to myself|cant keep myself safe",
 ];
 
