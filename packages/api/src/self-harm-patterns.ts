@@ -29,7 +29,8 @@ const CLAUSE_END = `(?= \\.|$| ${anyOf(
   "honestly|tbh|lol|really|either|anyway",
 )}\\b)`;
 const ONGOING = `(?:im|i am|i was|been|stop|quit|keep|(?:tired|sick) of)${skipWords(1)}`;
-const REFUSAL = "(?:dont|never|not)(?: really| ever)? (?:want(?:ed|ing)?|ready|going) to";
+const REFUSAL =
+  "(?:dont|didnt|doesnt|wouldnt|never|not|nobody)(?: really| ever)? (?:want\\w*|wish|like|plan\\w*|ready|going) to";
 const BODY_PART = "(?:my|both) (?:own )?(?:wrists?|arms?|thighs?|legs?|skin|veins?)";
 const PILLS = "(?:pills|tablets|meds|medication|painkillers|paracetamol|tylenol)";
 const EXIST =
@@ -40,12 +41,12 @@ const ABSENT =
 
 /** Ordinary talk of quitting that resembles a risk phrase. It is removed before the search. */
 const BENIGN_PHRASES = [
-  `${REFUSAL} (?:die|be dead|drink myself to death)|dont want${skipWords(2)} to kill me`,
+  `${REFUSAL} (?:die|be dead|drink myself to death)`,
   `(?:${ONGOING} (?:kill|hurt|harm)ing|${REFUSAL} (?:kill|hurt|harm)) myself${skipWords(3)} (?:with|by|through|one)${skipWords(2)} ${HABIT}`,
   `${ONGOING} (?:poisoning myself|slowly killing myself|killing myself (?:slowly|at work|at the gym))`,
   "cut(?:ting)? myself (?:off|some slack|a break|down to|back to|shaving)",
   "(?:hurt|injured|burned|burnt|cut) myself (?:running|cooking|playing|at the gym|by accident)",
-  "(?:shoot(?:ing)?|shot) myself in the foot|burn\\w* myself out",
+  "(?:shoot(?:ing)?|shot) myself in the foot|(?:jump\\w*|under) the gun|burn\\w* myself out",
   `drown\\w* myself in${skipWords(1)} ${anyOf(HABIT, "work")}`,
   "(?:career|financial|social|political) suicide",
   "overdos\\w* on (?:sugar|sweets|chocolate|candy|cake|caffeine|coffee|news)",
@@ -105,7 +106,7 @@ const INDIRECT_PHRASES = [
   "(?:wrote|written|writing|left) (?:a |my |the )?goodbye (?:notes?|letters?)|(?:said|saying) my (?:last |final )?goodbyes",
   "(?:death|dying) (?:is|seems|feels|would be|sounds)(?: like)? (?:the only|a relief|easier|peaceful)",
   "dont care (?:if|whether) i (?:live|die)|want (?:my life|it all|everything) to (?:end|be over)",
-  `${DESIRE}${skipWords(3)} (?:kills? me|finish(?:es)? me off)|kill(?:ing)? me${skipWords(2)} i hope it does|pain to (?:end|stop) (?:permanently|forever)`,
+  `${DESIRE} (?:it|this|something|someone|(?:the )?${HABIT})(?: would| will| just| finally)* (?:kills? me|finish(?:es)? me off)|kill(?:ing)? me${skipWords(2)} i hope it does|pain to (?:end|stop) (?:permanently|forever)`,
   "not safe (?:with|from|by) myself|danger to myself|cant keep myself safe",
 ];
 
