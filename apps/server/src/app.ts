@@ -34,7 +34,7 @@ export function createApp(config: Config): Hono {
 
   app.get("/health", (context) => context.json({ status: "ok" }));
 
-  // The procedure validates the body against the contract.
+  // The procedure validates the body. Calling it directly is faster than oRPC's HTTP handler.
   app.post("/plan", createRateLimit(config), limitBody, async (context) => {
     const body = await context.req.json<PlanRequest>().catch(rejectMalformedJson);
     // Reading `signal` allocates it, and only a model call can be cancelled.
