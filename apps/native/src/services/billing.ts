@@ -1,0 +1,3 @@
+export type BillingService = {};
+
+export const unavailableBilling: BillingService = {};

@@ -1,0 +1,3 @@
+export type DataFileService = {};
+
+export const deviceDataFiles: DataFileService = {};

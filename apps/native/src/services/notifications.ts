@@ -1,0 +1,3 @@
+export type NotificationService = { clearAll: () => Promise<void> };
+
+export const deviceNotifications: NotificationService = { clearAll: async () => {} };

@@ -1,0 +1,5 @@
+export type PlanClient = {};
+
+export function createPlanClient(_serverUrl: string | undefined): PlanClient {
+  return {};
+}

@@ -1,0 +1,3 @@
+export type QuickActionService = {};
+
+export const deviceQuickActions: QuickActionService = {};

@@ -1,0 +1,3 @@
+export type VoiceService = { deleteAllRecordings: () => Promise<void> };
+
+export const deviceVoice: VoiceService = { deleteAllRecordings: async () => {} };

@@ -1,0 +1,3 @@
+export type WidgetService = { clearSnapshot: () => Promise<void> };
+
+export const deviceWidget: WidgetService = { clearSnapshot: async () => {} };
