@@ -1,0 +1,3 @@
+export function useAreNotificationsAllowed(): boolean {
+  return false;
+}

@@ -1,0 +1,3 @@
+export function useNotificationSync(): () => Promise<void> {
+  return async () => {};
+}

@@ -1,0 +1,3 @@
+export function useOpenPlan(): (habitId?: string) => void {
+  return () => {};
+}

@@ -1,0 +1,3 @@
+export function useSosVoiceSeconds(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function useWidgetSync(): () => Promise<void> {
+  return async () => {};
+}
