@@ -1,0 +1,3 @@
+export function PlanRow(_props: { habitId: string }) {
+  return null;
+}

@@ -1,0 +1,50 @@
+import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { hide } from "expo-splash-screen";
+
+import { useColorScheme, usePalette } from "@/hooks/use-theme";
+import { useSosStore } from "@/stores/sos-store";
+
+import { linking } from "./linking";
+import { navigationRef } from "./navigation-ref";
+import { RootStack } from "./root-stack";
+import { useLaunchActions } from "./use-launch-actions";
+
+function useNavigationTheme(): Theme {
+  const { accent, background, surface, foreground, border, sos } = usePalette();
+  return {
+    dark: useColorScheme() === "dark",
+    colors: {
+      primary: accent,
+      background,
+      card: surface,
+      text: foreground,
+      border,
+      notification: sos,
+    },
+    fonts: {
+      ...DefaultTheme.fonts,
+      medium: { fontFamily: "Raleway_600SemiBold", fontWeight: "normal" },
+    },
+  };
+}
+
+function handleReady() {
+  // A session that outlived the process carries on where it was.
+  if (useSosStore.getState().session) navigationRef.navigate("Sos");
+  hide();
+}
+
+export function AppNavigation() {
+  useLaunchActions();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={useNavigationTheme()}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onReady={handleReady}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,6 @@
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+
+export function AboutScreen() {
+  return <Screen header={<ScreenHeader title="About" />} />;
+}
