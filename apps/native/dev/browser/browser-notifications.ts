@@ -1,0 +1,3 @@
+import { createFakeNotifications } from "../stand-ins/fake-notifications";
+
+export const browserNotifications = createFakeNotifications();

@@ -1,0 +1,39 @@
+import { Uniwind } from "uniwind";
+
+import { createDevServices, DevApp, type LaunchOptions } from "../dev-app";
+import { DEV_TIERS } from "../scenarios/entitlements";
+import { SCENARIO_NAMES } from "../scenarios/scenarios";
+import { browserAuthentication } from "./browser-authentication";
+import { browserDataFiles } from "./browser-data-files";
+import { openBrowserDatabase } from "./browser-database";
+import { BrowserDateTimePicker } from "./browser-date-time-picker";
+import { browserNotifications } from "./browser-notifications";
+import { browserSystem } from "./browser-system";
+import { browserVoice } from "./browser-voice";
+
+/** Removes the parameters from the address, so that a reload keeps the data. */
+function takeLaunchOptions(): LaunchOptions {
+  const parameters = new URLSearchParams(location.search);
+  history.replaceState(null, "", location.pathname);
+  return {
+    scenario: SCENARIO_NAMES.find((name) => name === parameters.get("scenario")),
+    tier: DEV_TIERS.find((name) => name === parameters.get("tier")),
+  };
+}
+
+const services = createDevServices(location.hostname, takeLaunchOptions(), {
+  openDatabase: openBrowserDatabase,
+  DateTimePicker: BrowserDateTimePicker,
+  authentication: browserAuthentication,
+  dataFiles: browserDataFiles,
+  notifications: browserNotifications,
+  system: browserSystem,
+  voice: browserVoice,
+});
+
+// Lets the screenshot run show one state in every theme.
+Object.assign(globalThis, { setPreviewTheme: Uniwind.setTheme.bind(Uniwind) });
+
+export default function BrowserRoot() {
+  return <DevApp services={services} />;
+}

@@ -1,0 +1,3 @@
+import { deviceVoice } from "@/services/voice";
+
+export const browserVoice = deviceVoice;

@@ -1,0 +1,3 @@
+export function createFakeVoice() {
+  return { deleteAllRecordings: jest.fn(async () => {}) };
+}
