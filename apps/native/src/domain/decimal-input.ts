@@ -23,13 +23,14 @@ const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6];
 function normalizeDigits(text: string): string {
   return text
     .normalize("NFKC")
-    .replace(/[\s'’٬]/g, "")
+    .trim()
     .replaceAll("٫", ".")
     .replace(/[^\d.,]/g, (character) => {
       const codePoint = character.charCodeAt(0);
       const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
       return zero === undefined ? character : String(codePoint - zero);
-    });
+    })
+    .replace(/[\s'’٬](?=\d{3}(?!\d))/g, "");
 }
 
 function splitDecimal(text: string, isGrouped: boolean) {

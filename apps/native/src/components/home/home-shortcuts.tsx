@@ -23,7 +23,7 @@ function Shortcut({
     <Touchable
       label={label}
       onPress={onPress}
-      className="min-w-[48%] grow flex-row items-center gap-2.5 rounded-[24px] border border-border bg-surface p-2.5"
+      className="min-w-[48.5%] grow flex-row items-center gap-2.5 rounded-[24px] border border-border bg-surface p-2.5"
     >
       <IconTile icon={icon} />
       <Text variant="strong">{label}</Text>

@@ -33,7 +33,7 @@ export function TimelinePreview({ habit }: { habit: Habit }) {
         ))}
       </View>
       <Button
-        label="Recovery timeline"
+        label="See all milestones"
         variant="link"
         icon={Route01Icon}
         onPress={() => navigation.navigate("Timeline", { habitId: habit.id })}

@@ -37,7 +37,7 @@ export function Timeline({ habit }: { habit: Habit }) {
 
   const header = (
     <>
-      <ScreenHeader title="Recovery timeline" />
+      <ScreenHeader title={setName} />
       <View className="flex-row items-center gap-3 px-5 pb-2.5">
         <KindTile kind={habit.kind} />
         <View className="flex-1">
@@ -62,9 +62,6 @@ export function Timeline({ habit }: { habit: Habit }) {
   return (
     <Screen scrollRef={scrollRef} header={header} footer={banner}>
       <Card className="gap-0">
-        <Text role="heading" variant="button" className="pb-4">
-          {setName}
-        </Text>
         {rows.map((row, index) => (
           <MilestoneRow
             key={row.milestone.offsetHours}

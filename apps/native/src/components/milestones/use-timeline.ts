@@ -23,6 +23,6 @@ export function useTimeline(habit: Habit) {
     rows: timeline.map((milestone, index) => ({ milestone, state: getState(index) })),
     reachedCount,
     setName:
-      KIND_DETAILS[habit.kind].category === "behavioural" ? "Mental clarity" : "Physical recovery",
+      KIND_DETAILS[habit.kind].category === "behavioural" ? "Mental clarity" : "Recovery timeline",
   };
 }

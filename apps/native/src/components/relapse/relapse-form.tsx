@@ -59,7 +59,8 @@ export function RelapseForm({ habit, isFromSos }: { habit: Habit; isFromSos: boo
     >
       <IconTile icon={Plant02Icon} size={72} />
       <Text role="heading" variant="title">
-        A slip doesn’t erase {days > 0 ? formatCount(days, "day") : "your effort"}.
+        A slip doesn’t erase{" "}
+        {days > 0 ? formatCount(days, "day").replace(" ", "\u00a0") : "your effort"}.
       </Text>
       <Text variant="lead" tone="muted">
         Your streak goes into your history and a new one starts. All of this is still yours:

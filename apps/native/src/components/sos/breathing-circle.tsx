@@ -49,6 +49,7 @@ export function BreathingCircle({ startsAt, children }: PropsWithChildren<{ star
       trackColor={applyOpacity(WHITE, 0.14)}
     >
       <Animated.View
+        testID="breathing-circle"
         style={[
           StyleSheet.absoluteFill,
           { alignItems: "center", justifyContent: "center" },

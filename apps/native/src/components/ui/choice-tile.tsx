@@ -11,7 +11,7 @@ export function ChoiceTile({
 }: SelectableProps & { icon: IconSource; color?: string }) {
   return (
     <Selectable
-      className="max-w-full min-w-[48%] grow flex-row items-center gap-2 rounded-[22px] p-2"
+      className="max-w-full min-w-[48.5%] grow flex-row items-center gap-2 rounded-[22px] p-2"
       {...props}
     >
       <IconTile icon={icon} color={color} size={42} />

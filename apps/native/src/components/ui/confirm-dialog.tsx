@@ -39,7 +39,12 @@ export function ConfirmDialog({
     <Dialog isOpen onOpenChange={onClose}>
       <Dialog.Portal unstable_accessibilityContainerViewIsModal>
         <Dialog.Overlay />
-        <Dialog.Content aria-label={title} isSwipeable={false} className="gap-2 rounded-[28px] p-6">
+        <Dialog.Content
+          aria-label={title}
+          isSwipeable={false}
+          animation={false}
+          className="gap-2 rounded-[28px] p-6"
+        >
           <Text role="heading" variant="heading">
             {title}
           </Text>

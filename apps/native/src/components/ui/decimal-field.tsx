@@ -20,7 +20,7 @@ export function DecimalField({ value, onChangeText, ...props }: DecimalFieldProp
   return (
     <TextField
       keyboardType="decimal-pad"
-      className="font-figure text-[19px]"
+      isFigure
       value={masked.value}
       onChangeText={masked.onChangeText}
       {...props}

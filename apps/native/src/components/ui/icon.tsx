@@ -16,7 +16,7 @@ export function Icon({ icon, size = 22, color, strokeWidth = 1.5 }: IconProps) {
       size={size}
       color={color ?? foreground}
       strokeWidth={strokeWidth}
-      style={{ flexShrink: 0 }}
+      style={{ position: "relative", flexShrink: 0 }}
     />
   );
 }

@@ -15,6 +15,7 @@ export type TextFieldProps = TextInputProps & {
   /** The accessible name. `Section` shows a visible label and the error. */
   label: string;
   hasError?: boolean;
+  isFigure?: boolean;
   prefix?: ReactNode;
   suffix?: ReactNode;
 };
@@ -22,6 +23,7 @@ export type TextFieldProps = TextInputProps & {
 export function TextField({
   label,
   hasError = false,
+  isFigure,
   prefix,
   suffix,
   className,
@@ -46,7 +48,8 @@ export function TextField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         className={cn(
-          "min-h-11 min-w-0 px-0 py-3 font-medium text-[16px] text-foreground outline-none",
+          "min-h-11 min-w-0 px-0 py-3 text-foreground outline-none",
+          isFigure ? "font-figure text-[19px]" : "font-medium text-[16px]",
           !props.multiline && "flex-1",
           className,
         )}

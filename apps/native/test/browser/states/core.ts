@@ -79,16 +79,16 @@ export const CORE_STATES: ScreenState[] = [
     reach: (page) => press(page, "Open menu", "Archived"),
   },
   { name: "archived-empty", url: ONE_HABIT, reach: (page) => press(page, "Open menu", "Archived") },
-  { name: "timeline-free", url: DETAIL, reach: (page) => press(page, "Recovery timeline") },
+  { name: "timeline-free", url: DETAIL, reach: (page) => press(page, "See all milestones") },
   {
     name: "timeline-premium",
     url: `${DETAIL}&tier=premium`,
-    reach: (page) => press(page, "Recovery timeline"),
+    reach: (page) => press(page, "See all milestones"),
   },
   {
     name: "timeline-alcohol",
     url: ALCOHOL_DETAIL,
-    reach: (page) => press(page, "Recovery timeline"),
+    reach: (page) => press(page, "See all milestones"),
   },
   {
     name: "celebration",
