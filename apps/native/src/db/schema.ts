@@ -53,7 +53,14 @@ export const cravingLogs = sqliteTable(
     viaSos: integer("via_sos", { mode: "boolean" }).notNull(),
   },
   (table) => [
-    index("craving_logs_by_time").on(table.at),
+    // Covers the insights queries, which then read no table rows.
+    index("craving_logs_by_time").on(
+      table.at,
+      table.habitId,
+      table.trigger,
+      table.outcome,
+      table.intensity,
+    ),
     index("craving_logs_by_habit").on(table.habitId, table.at),
     index("craving_logs_by_outcome").on(table.habitId, table.outcome, table.at),
   ],

@@ -10,7 +10,7 @@ CREATE TABLE `craving_logs` (
 	FOREIGN KEY (`habit_id`) REFERENCES `habits`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `craving_logs_by_time` ON `craving_logs` (`at`);--> statement-breakpoint
+CREATE INDEX `craving_logs_by_time` ON `craving_logs` (`at`,`habit_id`,`trigger`,`outcome`,`intensity`);--> statement-breakpoint
 CREATE INDEX `craving_logs_by_habit` ON `craving_logs` (`habit_id`,`at`);--> statement-breakpoint
 CREATE INDEX `craving_logs_by_outcome` ON `craving_logs` (`habit_id`,`outcome`,`at`);--> statement-breakpoint
 CREATE TABLE `habits` (
