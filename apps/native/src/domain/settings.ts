@@ -12,6 +12,8 @@ export type Settings = {
   reminderTime: string | null;
   isMilestoneReminderEnabled: boolean;
   isPeakHourReminderEnabled: boolean;
+  /** Whether the user has answered or dismissed the offer of reminders on Home. */
+  isReminderOfferDismissed: boolean;
   leadHabitId: string | null;
   widgetHabitId: string | null;
   isWidgetNameVisible: boolean;
@@ -27,6 +29,7 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderTime: null,
   isMilestoneReminderEnabled: true,
   isPeakHourReminderEnabled: false,
+  isReminderOfferDismissed: false,
   leadHabitId: null,
   widgetHabitId: null,
   isWidgetNameVisible: false,

@@ -1,11 +1,13 @@
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { hide } from "expo-splash-screen";
+import { useState } from "react";
 
 import { useColorScheme, usePalette } from "@/hooks/use-theme";
 import { useSosStore } from "@/stores/sos-store";
 
 import { linking } from "./linking";
 import { navigationRef } from "./navigation-ref";
+import { openSos } from "./open-launch-target";
 import { RootStack } from "./root-stack";
 import { useLaunchActions } from "./use-launch-actions";
 
@@ -28,14 +30,17 @@ function useNavigationTheme(): Theme {
   };
 }
 
-function handleReady() {
-  // A session that outlived the process carries on where it was.
-  if (useSosStore.getState().session) navigationRef.navigate("Sos");
-  hide();
-}
-
 export function AppNavigation() {
-  useLaunchActions();
+  const [isReady, setIsReady] = useState(false);
+  useLaunchActions(isReady);
+
+  function handleReady() {
+    // A session that outlived the process carries on where it was.
+    if (useSosStore.getState().session) openSos();
+    setIsReady(true);
+    hide();
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}

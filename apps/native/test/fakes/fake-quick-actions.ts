@@ -1,3 +1,6 @@
+import { createFakeLaunchSource } from "../../dev/stand-ins/fake-launch-source";
+
 export function createFakeQuickActions() {
-  return {};
+  const { emit, subscribe } = createFakeLaunchSource();
+  return { register: jest.fn(async () => {}), subscribe, select: emit };
 }
