@@ -4,7 +4,14 @@ import { DAY_MS, SECOND_MS } from "@/domain/time";
 import { BillingError, type BillingService } from "@/services/billing";
 
 /** "cancel" applies to purchase and restore. "fail" rejects every call except `getProducts`. */
-export const BILLING_BEHAVIOURS = ["succeed", "cancel", "fail", "slow", "offline"] as const;
+export const BILLING_BEHAVIOURS = [
+  "succeed",
+  "cancel",
+  "fail",
+  "slow",
+  "offline",
+  "unavailable",
+] as const;
 
 export type BillingBehaviour = (typeof BILLING_BEHAVIOURS)[number];
 
@@ -58,7 +65,7 @@ export function createFakeBilling(
   }
 
   function throwIfRejected(...rejectingBehaviours: ("cancel" | "fail")[]): void {
-    if (behaviour === "offline") throw new BillingError("offline");
+    if (behaviour === "offline" || behaviour === "unavailable") throw new BillingError(behaviour);
     if (!rejectingBehaviours.some((name) => name === behaviour)) return;
     throw new BillingError(behaviour === "cancel" ? "cancelled" : "failed");
   }
@@ -95,10 +102,10 @@ export function createFakeBilling(
   return {
     ...service,
     setEntitlement,
-    setBehaviour(nextBehaviour: BillingBehaviour): void {
+    setBehaviour: (nextBehaviour: BillingBehaviour) => {
       behaviour = nextBehaviour;
     },
-    setProducts(nextProducts: Product[]): void {
+    setProducts: (nextProducts: Product[]) => {
       products = nextProducts;
     },
   };

@@ -1,6 +1,8 @@
 import type { ProductId } from "./entitlement";
+import { formatCount } from "./wording";
 
 const MONTHS_PER_YEAR = 12;
+const PRICE_SUFFIXES = { monthly: "a month", yearly: "a year", lifetime: "once" };
 
 /** In display order. */
 export const PRODUCT_IDS: ProductId[] = ["monthly", "yearly", "lifetime"];
@@ -29,4 +31,24 @@ export function getYearlySavingPercent(products: Product[]): number | null {
   // toFixed removes the binary error that would round an exact 50 down to 49.
   const wholePercent = Math.floor(Number(percent.toFixed(6)));
   return wholePercent >= 1 ? wholePercent : null;
+}
+
+/** "$29.99 a year". */
+export function formatPrice({ id, priceText }: Product): string {
+  return `${priceText} ${PRICE_SUFFIXES[id]}`;
+}
+
+export function formatPurchaseLabel(product: Product): string {
+  if (product.trialDays !== null) return `Start ${product.trialDays}-day free trial`;
+  return product.id === "lifetime"
+    ? `Buy for ${product.priceText}`
+    : `Subscribe for ${formatPrice(product)}`;
+}
+
+/** The disclosure that both stores require beside the purchase button. */
+export function formatRenewalTerms(product: Product): string {
+  if (product.id === "lifetime") return `One payment of ${product.priceText}. Nothing renews.`;
+  const trialText =
+    product.trialDays === null ? "" : `${formatCount(product.trialDays, "day")} free, then `;
+  return `${trialText}${formatPrice(product)}. Renews automatically until you cancel in your store settings.`;
 }

@@ -4,3 +4,7 @@ import { create } from "zustand";
 export const useUpgradeStore = create<{ pendingAction: (() => void) | null }>(() => ({
   pendingAction: null,
 }));
+
+export function clearPendingAction(): void {
+  useUpgradeStore.setState({ pendingAction: null });
+}
