@@ -1,6 +1,7 @@
-import { Screen } from "@/components/ui/screen";
-import { ScreenHeader } from "@/components/ui/screen-header";
+import { LockedInsights } from "@/components/insights/locked-insights";
+import { PremiumInsights } from "@/components/insights/premium-insights";
+import { useAccess } from "@/hooks/use-access";
 
 export function InsightsScreen() {
-  return <Screen header={<ScreenHeader title="Insights" />} />;
+  return useAccess().isPremium ? <PremiumInsights /> : <LockedInsights />;
 }

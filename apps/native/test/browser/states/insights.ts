@@ -1,3 +1,46 @@
+import type { Page } from "@playwright/test";
+
+import { choose, getControl, openTab, press, scrollBy } from "../preview";
 import type { ScreenState } from "../screen-state";
 
-export const INSIGHTS_STATES: ScreenState[] = [];
+type Step = (page: Page) => Promise<unknown>;
+
+const scrollToEnd: Step = (page) => scrollBy(page, 3000);
+const chooseAllTime: Step = (page) => choose(page, "All time");
+
+const tapEveningBar: Step = (page) =>
+  getControl(page, /^Cravings by hour/, "slider").click({ position: { x: 228, y: 80 } });
+
+async function logTwoCravings(page: Page) {
+  for (const remainingText of ["4 of 5 logged", "By trigger"]) {
+    await press(page, "Log craving", "Save");
+    await page.getByText(remainingText).waitFor();
+    await getControl(page, "Save").waitFor({ state: "hidden" });
+  }
+}
+
+function createState(name: string, query: string, ...steps: Step[]): ScreenState {
+  return {
+    name: `insights-${name}`,
+    url: `/?scenario=${query}`,
+    reach: async (page) => {
+      await openTab(page, "Insights");
+      for (const step of steps) await step(page);
+    },
+  };
+}
+
+export const INSIGHTS_STATES: ScreenState[] = [
+  createState("default", "multiple-habits"),
+  createState("selected-hour", "multiple-habits", tapEveningBar, (page) => scrollBy(page, 330)),
+  createState("trend", "multiple-habits", scrollToEnd),
+  createState("seven-days", "multiple-habits", (page) => choose(page, "7 days"), scrollToEnd),
+  createState("ten-years", "large-dataset", chooseAllTime),
+  createState("ten-years-trend", "large-dataset", chooseAllTime, scrollToEnd),
+  createState("five-logs", "first-days&tier=premium", logTwoCravings),
+  createState("too-few-logs", "first-days&tier=premium"),
+  createState("too-few-matches", "multiple-habits", (page) => choose(page, "Soda (archived)")),
+  createState("no-habit", "empty&tier=premium"),
+  createState("locked", "one-habit"),
+  createState("locked-trend", "one-habit", scrollToEnd),
+];

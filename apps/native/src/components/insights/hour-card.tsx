@@ -1,0 +1,73 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { findMaxIndex, HOURS_PER_DAY, sumValues } from "@/domain/insights/hours";
+import type { Insights } from "@/domain/insights/summary";
+import { formatHourOfDay, formatHourRange } from "@/domain/insights/wording";
+import { formatCount } from "@/domain/wording";
+import { useFormat } from "@/hooks/use-format";
+
+import { Badge } from "../ui/badge";
+import { Card } from "../ui/card";
+import { AxisLabel } from "./axis-label";
+import { ChartScrubber } from "./chart-scrubber";
+import { getBarFraction, HOUR_BARS_HEIGHT, HourBars } from "./hour-bars";
+
+const AXIS_HOURS = [0, 6, 12, 18];
+
+type TooltipProps = { text: string; hour: number; barFraction: number };
+
+function Tooltip({ text, hour, barFraction }: TooltipProps) {
+  // The two spacers share the free width, which keeps the tooltip over its bar and in the card.
+  return (
+    <View
+      className="absolute inset-x-0 flex-row"
+      style={{ bottom: barFraction * HOUR_BARS_HEIGHT + 4 }}
+    >
+      <View style={{ flexGrow: hour }} />
+      <View className="rounded-[12px] bg-foreground px-2.5 py-1">
+        <AxisLabel variant="smallStrong" className="text-background">
+          {text}
+        </AxisLabel>
+      </View>
+      <View style={{ flexGrow: HOURS_PER_DAY - 1 - hour }} />
+    </View>
+  );
+}
+
+export function HourCard({ insights }: { insights: Insights }) {
+  const { hourCounts, peakHours, logCount } = insights;
+  const format = useFormat();
+  const [selectedHour, setSelectedHour] = useState<number | null>(null);
+
+  const hour = selectedHour ?? findMaxIndex(hourCounts);
+  const valueText = `${formatHourRange([hour], format)}: ${formatCount(hourCounts[hour] ?? 0, "craving")}`;
+  const peakRange = formatHourRange(peakHours, format);
+  const peakCount = sumValues(peakHours.map((peakHour) => hourCounts[peakHour] ?? 0));
+
+  return (
+    <Card title="By hour of day" accessory={<Badge label={`Peak ${peakRange}`} />}>
+      <ChartScrubber
+        label={`Cravings by hour. The peak is ${peakRange}, with ${peakCount} of ${logCount}.`}
+        barCount={HOURS_PER_DAY}
+        index={hour}
+        valueText={valueText}
+        onSelect={setSelectedHour}
+      >
+        <View className="pt-4">
+          <HourBars hourCounts={hourCounts} peakHours={peakHours} selectedHour={selectedHour} />
+          {selectedHour !== null && (
+            <Tooltip text={valueText} hour={hour} barFraction={getBarFraction(hourCounts, hour)} />
+          )}
+        </View>
+        <View className="flex-row pt-1.5">
+          {AXIS_HOURS.map((axisHour) => (
+            <AxisLabel key={axisHour} className="flex-1">
+              {formatHourOfDay(axisHour, format)}
+            </AxisLabel>
+          ))}
+        </View>
+      </ChartScrubber>
+    </Card>
+  );
+}
