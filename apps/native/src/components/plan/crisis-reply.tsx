@@ -1,0 +1,46 @@
+import FavouriteIcon from "@hugeicons/core-free-icons/FavouriteIcon";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { CRISIS_RESPONSE } from "@wane/api/plan";
+import { View } from "react-native";
+
+import { URGENT_TOPICS } from "@/domain/helplines";
+import { WHITE } from "@/theme/palettes";
+
+import { HelplineList } from "../resources/helpline-list";
+import { Button } from "../ui/button";
+import { HeroCard } from "../ui/hero-card";
+import { Icon } from "../ui/icon";
+import { Text } from "../ui/text";
+
+/** Shows the bundled text, which is the same whether the phone or the server flagged the answers. */
+export function CrisisReply() {
+  const navigation = useNavigation();
+
+  function openResources() {
+    navigation.dispatch(
+      StackActions.popTo("Main", { screen: "Tabs", params: { screen: "Resources" } }),
+    );
+  }
+
+  return (
+    <>
+      {CRISIS_RESPONSE.sections.map(({ heading, items }) => (
+        <HeroCard key={heading} role="alert" aria-live="polite" className="gap-2.5">
+          <View className="flex-row items-center gap-2.5">
+            <Icon icon={FavouriteIcon} color={WHITE} size={26} />
+            <Text role="heading" variant="subtitle" tone="white" className="flex-1">
+              {heading}
+            </Text>
+          </View>
+          {items.map((item) => (
+            <Text key={item} tone="white">
+              {item}
+            </Text>
+          ))}
+        </HeroCard>
+      ))}
+      <HelplineList topics={URGENT_TOPICS} />
+      <Button label="Open Resources" variant="secondary" onPress={openResources} />
+    </>
+  );
+}
