@@ -1,0 +1,38 @@
+import type { Page } from "@playwright/test";
+
+import { getControl, press } from "./preview";
+
+export async function openVoiceReason(page: Page) {
+  await press(page, "Open menu", "Voice reason");
+}
+
+export function allowMicrophone(page: Page) {
+  return page.context().grantPermissions(["microphone"]);
+}
+
+/** Chromium denies every permission that a grant does not list. */
+export function denyMicrophone(page: Page) {
+  return page.context().grantPermissions([]);
+}
+
+/** Starts recording, and waits in real time until the timer has reached `seconds`. */
+export async function recordUntil(page: Page, seconds: number) {
+  await press(page, "Tap to record");
+  await page.waitForFunction(
+    (expectedSeconds) =>
+      [...document.querySelectorAll("[role=timer]")].some(
+        (timer) => parseInt(timer.ariaLabel ?? "") >= expectedSeconds,
+      ),
+    seconds,
+    { timeout: 60_000 },
+  );
+}
+
+export async function stopAndSave(page: Page) {
+  await press(page, "Tap to stop");
+  await getControl(page, "Play").waitFor();
+}
+
+export function deleteRecordingFiles(page: Page) {
+  return page.evaluate(() => caches.delete("wane-voice"));
+}
