@@ -9,10 +9,10 @@ import { NightScene } from "../art/night-scene";
 const BAR_HEIGHTS = [44, 76, 112, 88, 58];
 
 /** A bar chart under the night sky, with one lit bar for each of `litCount` logs. */
-export function BarsScene({ litCount, height }: { litCount: number; height?: number }) {
+export function BarsScene({ litCount }: { litCount: number }) {
   const { sosHighlight } = usePalette();
   return (
-    <NightScene height={height}>
+    <NightScene height={200}>
       <View className="absolute top-6 right-7">
         <Crescent size={30} glowColor={sosHighlight} />
       </View>

@@ -1,11 +1,12 @@
-import { View } from "react-native";
 import { Bar, CartesianChart } from "victory-native";
 
 import { HOURS_PER_DAY } from "@/domain/insights/hours";
 import { usePalette } from "@/hooks/use-theme";
 import { applyOpacity } from "@/theme/palettes";
 
-export const HOUR_BARS_HEIGHT = 116;
+import { RisingBars } from "./rising-bars";
+
+const HOUR_BARS_HEIGHT = 108;
 
 // An empty hour keeps a stub, so that the axis stays visible.
 const STUB_FRACTION = 0.035;
@@ -14,7 +15,7 @@ const CORNERS = { topLeft: 6, topRight: 6, bottomLeft: 6, bottomRight: 6 };
 type HourBarsProps = { hourCounts: number[]; peakHours: number[]; selectedHour: number | null };
 
 /** The height of an hour's bar, from 0 to 1. */
-export function getBarFraction(hourCounts: number[], hour: number): number {
+function getBarFraction(hourCounts: number[], hour: number): number {
   const fraction = (hourCounts[hour] ?? 0) / Math.max(...hourCounts);
   return STUB_FRACTION + (1 - STUB_FRACTION) * fraction;
 }
@@ -29,7 +30,7 @@ export function HourBars({ hourCounts, peakHours, selectedHour }: HourBarsProps)
   }
 
   return (
-    <View style={{ height: HOUR_BARS_HEIGHT }}>
+    <RisingBars height={HOUR_BARS_HEIGHT}>
       <CartesianChart
         data={hourCounts.map((_, hour) => ({ hour, fraction: getBarFraction(hourCounts, hour) }))}
         xKey="hour"
@@ -51,6 +52,6 @@ export function HourBars({ hourCounts, peakHours, selectedHour }: HourBarsProps)
           ))
         }
       </CartesianChart>
-    </View>
+    </RisingBars>
   );
 }

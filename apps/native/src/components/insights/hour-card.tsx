@@ -11,21 +11,16 @@ import { Badge } from "../ui/badge";
 import { Card } from "../ui/card";
 import { AxisLabel } from "./axis-label";
 import { ChartScrubber } from "./chart-scrubber";
-import { getBarFraction, HOUR_BARS_HEIGHT, HourBars } from "./hour-bars";
+import { HourBars } from "./hour-bars";
 
 const AXIS_HOURS = [0, 6, 12, 18];
 
-type TooltipProps = { text: string; hour: number; barFraction: number };
-
-function Tooltip({ text, hour, barFraction }: TooltipProps) {
+function Tooltip({ text, hour }: { text: string; hour: number }) {
   // The two spacers share the free width, which keeps the tooltip over its bar and in the card.
   return (
-    <View
-      className="absolute inset-x-0 flex-row"
-      style={{ bottom: barFraction * HOUR_BARS_HEIGHT + 4 }}
-    >
+    <View className="flex-row">
       <View style={{ flexGrow: hour }} />
-      <View className="rounded-[12px] bg-foreground px-2.5 py-1">
+      <View className="rounded-[10px] bg-foreground px-2.5 py-1">
         <AxisLabel variant="smallStrong" className="text-background">
           {text}
         </AxisLabel>
@@ -46,7 +41,11 @@ export function HourCard({ insights }: { insights: Insights }) {
   const peakCount = sumValues(peakHours.map((peakHour) => hourCounts[peakHour] ?? 0));
 
   return (
-    <Card title="By hour of day" accessory={<Badge label={`Peak ${peakRange}`} />}>
+    <Card
+      className="gap-1.5"
+      title="By hour of day"
+      accessory={<Badge label={`Peak ${peakRange}`} />}
+    >
       <ChartScrubber
         label={`Cravings by hour. The peak is ${peakRange}, with ${peakCount} of ${logCount}.`}
         barCount={HOURS_PER_DAY}
@@ -54,12 +53,20 @@ export function HourCard({ insights }: { insights: Insights }) {
         valueText={valueText}
         onSelect={setSelectedHour}
       >
-        <View className="pt-4">
-          <HourBars hourCounts={hourCounts} peakHours={peakHours} selectedHour={selectedHour} />
-          {selectedHour !== null && (
-            <Tooltip text={valueText} hour={hour} barFraction={getBarFraction(hourCounts, hour)} />
+        {selectedHour !== null && (
+          <View
+            className="absolute top-3 bottom-7 w-px bg-foreground"
+            style={{ left: `${(100 * (hour + 0.5)) / HOURS_PER_DAY}%` }}
+          />
+        )}
+        <View className="h-8">
+          {selectedHour === null ? (
+            <AxisLabel>Touch a bar to see its count.</AxisLabel>
+          ) : (
+            <Tooltip text={valueText} hour={hour} />
           )}
         </View>
+        <HourBars hourCounts={hourCounts} peakHours={peakHours} selectedHour={selectedHour} />
         <View className="flex-row pt-1.5">
           {AXIS_HOURS.map((axisHour) => (
             <AxisLabel key={axisHour} className="flex-1">

@@ -25,7 +25,7 @@ export function LockedInsights() {
       header={<TabHeader overline="Sample data" title="Insights" />}
       footer={
         <Button
-          label="Unlock your insights"
+          label="Unlock insights"
           icon={CrownIcon}
           onPress={() => requirePremium("insights")}
         />

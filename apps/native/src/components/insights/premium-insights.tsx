@@ -7,13 +7,12 @@ import { PERIOD_NAMES } from "@/domain/insights/wording";
 import { useHabits } from "@/hooks/use-habits";
 import { useInsights } from "@/hooks/use-insights";
 
-import { PeakHourOffer } from "../reminders/peak-hour-offer";
 import { TabHeader } from "../shell/tab-header";
 import { Button } from "../ui/button";
 import { Screen } from "../ui/screen";
 import { InsightsCharts } from "./insights-charts";
 import { HabitFilter, PeriodFilter } from "./insights-filters";
-import { FirstLogButton, TooFewLogs, TooFewMatches } from "./too-few-logs";
+import { LogProgress, TooFewLogs, TooFewMatches } from "./too-few-logs";
 
 export function PremiumInsights() {
   const habits = useHabits();
@@ -28,7 +27,12 @@ export function PremiumInsights() {
       <Screen
         isTab
         header={<TabHeader overline="Your patterns" title="Insights" />}
-        footer={<FirstLogButton hasActiveHabit={getActiveHabits(habits).length > 0} />}
+        footer={
+          <LogProgress
+            logCount={result.logCount}
+            hasActiveHabit={getActiveHabits(habits).length > 0}
+          />
+        }
       >
         <TooFewLogs logCount={result.logCount} />
       </Screen>
@@ -50,9 +54,7 @@ export function PremiumInsights() {
         <PeriodFilter filter={filter} onChange={setFilter} />
       </View>
       {result?.status === "tooFewMatches" && <TooFewMatches logCount={result.logCount} />}
-      {result?.status === "ready" && (
-        <InsightsCharts insights={result.insights} belowHourChart={<PeakHourOffer />} />
-      )}
+      {result?.status === "ready" && <InsightsCharts insights={result.insights} hasPeakHourOffer />}
     </Screen>
   );
 }

@@ -65,7 +65,8 @@ export function SummaryCard({ insights }: { insights: Insights }) {
               {formatNumber(resistedCount)} of {formatNumber(decidedCount)} resisted
             </Text>
             <Text variant="small" tone="whiteMuted">
-              From your SOS answers. You logged {formatNumber(logCount)} cravings in all.
+              {formatNumber(logCount)} cravings logged, {formatNumber(decidedCount)} with an SOS
+              answer
             </Text>
           </View>
         </View>

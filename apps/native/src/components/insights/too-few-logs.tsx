@@ -1,4 +1,5 @@
 import Note01Icon from "@hugeicons/core-free-icons/Note01Icon";
+import { View } from "react-native";
 
 import { MIN_LOG_COUNT } from "@/domain/insights/summary";
 import { formatCount } from "@/domain/wording";
@@ -16,30 +17,39 @@ export function TooFewLogs({ logCount }: { logCount: number }) {
     <EmptyState
       illustration={<BarsScene litCount={logCount} />}
       title={`Log ${MIN_LOG_COUNT} cravings to see patterns`}
-      message="Each one shows more about when they come and what sets them off. SOS sessions count too."
-    >
-      <ProgressBar fraction={logCount / MIN_LOG_COUNT} />
-      <Text variant="smallStrong" tone="muted" className="text-center">
-        {logCount} of {MIN_LOG_COUNT} logged
-      </Text>
-    </EmptyState>
+      message="See when they come and what sets them off. SOS sessions count too."
+    />
   );
 }
 
-/** A craving belongs to a habit, so without an active one this adds a habit. */
-export function FirstLogButton({ hasActiveHabit }: { hasActiveHabit: boolean }) {
+type LogProgressProps = { logCount: number; hasActiveHabit: boolean };
+
+/** A craving belongs to a habit, so without an active one the button adds a habit. */
+export function LogProgress({ logCount, hasActiveHabit }: LogProgressProps) {
   const openAddHabit = useOpenAddHabit();
-  return hasActiveHabit ? (
-    <Button label="Log craving" icon={Note01Icon} onPress={() => openCravingSheet()} />
-  ) : (
-    <Button label="Add a habit" onPress={openAddHabit} />
+  return (
+    <>
+      <View className="flex-row items-center gap-3 px-1 pb-1">
+        <View className="flex-1">
+          <ProgressBar fraction={logCount / MIN_LOG_COUNT} />
+        </View>
+        <Text variant="smallStrong" tone="muted" maxFontSizeMultiplier={1.5}>
+          {logCount} of {MIN_LOG_COUNT} logged
+        </Text>
+      </View>
+      {hasActiveHabit ? (
+        <Button label="Log craving" icon={Note01Icon} onPress={() => openCravingSheet()} />
+      ) : (
+        <Button label="Add a habit" onPress={openAddHabit} />
+      )}
+    </>
   );
 }
 
 export function TooFewMatches({ logCount }: { logCount: number }) {
   return (
     <EmptyState
-      illustration={<BarsScene litCount={logCount} height={180} />}
+      illustration={<BarsScene litCount={logCount} />}
       title="Too few cravings in this view"
       message={`It has ${logCount === 0 ? "no cravings" : formatCount(logCount, "craving")}, and patterns need ${MIN_LOG_COUNT}. Try a longer period or another habit.`}
     />

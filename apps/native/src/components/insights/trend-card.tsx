@@ -5,10 +5,9 @@ import { cn } from "heroui-native/utils";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { roundToDecimals } from "@/domain/currency";
 import type { Insights } from "@/domain/insights/summary";
 import { type BucketStats, getBucketRate } from "@/domain/insights/trend";
-import { describeTrend, formatBucketRange } from "@/domain/insights/wording";
+import { describeTrend, formatBucketRange, formatTenths } from "@/domain/insights/wording";
 import { pluralize } from "@/domain/wording";
 import { useFormat } from "@/hooks/use-format";
 
@@ -69,7 +68,7 @@ export function TrendCard({ insights: { buckets, trend } }: { insights: Insights
   const bucket = buckets.find(({ start }) => start === selectedStart) ?? buckets.at(-1);
   if (!bucket) return null;
 
-  const formatValue = (value: number) => format.formatNumber(roundToDecimals(value, 1));
+  const formatValue = (value: number) => formatTenths(value, format);
   const index = buckets.indexOf(bucket);
   const isDaily = bucket.dayCount === 1;
   const range = formatBucketRange(bucket, format);

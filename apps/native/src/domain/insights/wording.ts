@@ -1,3 +1,4 @@
+import { roundToDecimals } from "../currency";
 import type { Formatter } from "../formatter";
 import { formatCount } from "../wording";
 import { HOURS_PER_DAY } from "./hours";
@@ -12,6 +13,10 @@ export const PERIOD_NAMES: Record<Period, { label: string; overline: string }> =
 
 export function formatPercent(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;
+}
+
+export function formatTenths(value: number, format: Formatter): string {
+  return format.formatNumber(roundToDecimals(value, 1));
 }
 
 /** An instant in a week that starts on a Sunday and has no daylight-saving transition. */

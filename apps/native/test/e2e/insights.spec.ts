@@ -1,0 +1,75 @@
+import type { Page } from "@playwright/test";
+
+import {
+  choose,
+  expect,
+  getControl,
+  getText,
+  openPreview,
+  openTab,
+  press,
+  test,
+} from "../browser/preview";
+
+const THRESHOLD_MESSAGE = "Log 5 cravings to see patterns";
+
+async function openInsights(page: Page, query: string) {
+  await openPreview(page, `/?scenario=${query}`);
+  await openTab(page, "Insights");
+}
+
+async function logCraving(page: Page) {
+  await press(page, "Log craving", "Save");
+  await expect(getControl(page, "Save")).toBeHidden();
+}
+
+const getHourChart = (page: Page) => getControl(page, /^Cravings by hour/, "slider");
+
+/** Moves the pointer over the bar of `hour`, once the chart is drawn. */
+async function hoverHour(page: Page, hour: number) {
+  await expect(getHourChart(page).locator("canvas")).toBeVisible();
+  const { x, y, width, height } = await getHourChart(page).boundingBox();
+  await page.mouse.move(x + (width * (hour + 0.5)) / 24, y + height / 2, { steps: 5 });
+}
+
+test("acceptance check 8: the charts appear with the fifth log", async ({ page }) => {
+  await openInsights(page, "first-days&tier=premium");
+  await logCraving(page);
+  await expect(getText(page, "4 of 5 logged")).toBeVisible();
+  await expect(getText(page, THRESHOLD_MESSAGE)).toBeVisible();
+
+  await logCraving(page);
+
+  await expect(getText(page, THRESHOLD_MESSAGE)).toBeHidden();
+  await expect(getHourChart(page).locator("canvas")).toBeVisible();
+  await expect(getControl(page, /^Cravings by trigger/, "img").locator("canvas")).toBeVisible();
+});
+
+test("touching a bar shows its count", async ({ page }) => {
+  await openInsights(page, "multiple-habits");
+  await hoverHour(page, 19);
+  await page.mouse.down();
+  await page.mouse.up();
+
+  await expect(getText(page, /^7–8\sPM: [1-9]\d* cravings$/)).toBeVisible();
+});
+
+test("dragging across the bars follows the finger", async ({ page }) => {
+  await openInsights(page, "multiple-habits");
+  await hoverHour(page, 19);
+  await page.mouse.down();
+  await hoverHour(page, 3);
+
+  await expect(getText(page, /^3–4\sAM: 0 cravings$/)).toBeVisible();
+});
+
+test.describe("in a 45-minute zone", () => {
+  test.use({ timezoneId: "Asia/Kathmandu" });
+
+  test("the peak is in local hours", async ({ page }) => {
+    await openInsights(page, "multiple-habits");
+    await choose(page, "All time");
+
+    await expect(getText(page, /^Peak 6–9\sPM$/)).toBeVisible();
+  });
+});
