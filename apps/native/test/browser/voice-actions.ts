@@ -15,6 +15,18 @@ export function denyMicrophone(page: Page) {
   return page.context().grantPermissions([]);
 }
 
+/** The fake prompt of the test browser reports "granted" even before it is answered. */
+export async function resetMicrophonePermission(page: Page) {
+  // A second session on the page itself would reset the emulated safe area.
+  const session = await page.context().browser().newBrowserCDPSession();
+  const { browserContextIds } = await session.send("Target.getBrowserContexts");
+  await session.send("Browser.setPermission", {
+    permission: { name: "microphone" },
+    setting: "prompt",
+    browserContextId: browserContextIds[0],
+  });
+}
+
 /** Starts recording, and waits in real time until the timer has reached `seconds`. */
 export async function recordUntil(page: Page, seconds: number) {
   await press(page, "Tap to record");

@@ -42,12 +42,12 @@ export function LockedView({ voiceReason }: { voiceReason: VoiceReason | null })
         <EmptyState
           illustration={<VoiceScene icon={SquareLock02Icon} />}
           title="Your reason is still here."
-          message={`Your recording from ${formatDate(voiceReason.recordedAt)} stays on this phone. With Premium, it plays in SOS again.`}
+          message={`Your recording from ${formatDate(voiceReason.recordedAt)} stays on this phone. With Premium, you’ll hear it again each time you start SOS.`}
         />
       ) : (
         <EmptyState
           illustration={<VoiceScene icon={Mic01Icon} />}
-          title="Your reason, in your own voice."
+          title="Hear your own reason."
           message="With Premium, you record why you’re quitting once. Wane plays it back when a craving hits."
         />
       )}

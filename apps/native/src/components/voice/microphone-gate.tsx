@@ -34,7 +34,7 @@ export function MicrophoneGate({
       >
         <EmptyState
           illustration={<VoiceScene icon={Mic01Icon} />}
-          title="Say why, in your own voice."
+          title="In your own voice."
           message="Record up to a minute, and hear it when a craving hits. Your phone will ask for the microphone next. Wane uses it only while you record, and uploads nothing."
         />
       </VoiceLayout>

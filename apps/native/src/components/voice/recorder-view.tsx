@@ -25,7 +25,7 @@ const PROBLEM_MESSAGES = {
   recordingFailed: "Wane couldn’t use the microphone. End any call, then try again.",
   silent: "Wane couldn’t hear you. Check that nothing covers the microphone.",
   interrupted: "The recording was interrupted. Keep what you said so far, or start over.",
-  saveFailed: "That didn’t save. Check that your phone has free space, then try again.",
+  saveFailed: "This recording didn’t save, but it isn’t lost. Free some space, then try again.",
 };
 
 // A speech-like shape, drawn faintly until the recording starts.
@@ -67,7 +67,7 @@ export function RecorderView({ onCancel }: { onCancel?: () => void }) {
         />
       </>
     ) : (
-      <View className="flex-row pb-3">
+      <View className="flex-row pt-2 pb-1">
         <View className="flex-1">
           {isReady && onCancel && (
             <SideButton label="Cancel" icon={Cancel01Icon} onPress={onCancel} />

@@ -44,7 +44,7 @@ export function SavedView({ voiceReason, onRerecord }: SavedViewProps) {
               This recording can’t be played. Record a new one to replace it.
             </Notice>
           )}
-          <View className="flex-row pb-3">
+          <View className="flex-row pt-2 pb-1">
             <SideButton label="Re-record" icon={Mic01Icon} onPress={onRerecord} />
             <TransportButton
               label={isPlaying ? "Stop" : "Play"}
@@ -61,8 +61,8 @@ export function SavedView({ voiceReason, onRerecord }: SavedViewProps) {
     >
       {isPlaying && <KeepAwake />}
       <VoiceHeading
-        title="Your reason is ready."
-        message={`Recorded on ${formatDate(voiceReason.recordedAt)}. It plays when you start SOS, before the breathing.`}
+        title="Saved for later."
+        message={`Recorded on ${formatDate(voiceReason.recordedAt)}.\nIt plays first when you start SOS.`}
       />
       <HeroCard>
         <PlaybackPanel

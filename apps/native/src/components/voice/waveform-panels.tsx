@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
 import { SECOND_MS } from "@/domain/time";
@@ -10,6 +10,9 @@ import type { MeterStore } from "@/hooks/use-voice-recorder";
 import { Text } from "../ui/text";
 import { Waveform } from "./waveform";
 
+// Below this, the full-size card would push the timer out of view.
+const COMPACT_WINDOW_HEIGHT = 720;
+
 type WaveformPanelProps = {
   levels: number[];
   activeFraction: number;
@@ -19,9 +22,10 @@ type WaveformPanelProps = {
 
 /** The content of a `HeroCard`. */
 export function WaveformPanel({ elapsedSeconds, totalSeconds, ...waveform }: WaveformPanelProps) {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
-    <View className="gap-3 py-1">
-      <Waveform className="h-[124px]" {...waveform} />
+    <View className={isCompact ? "-my-2" : "gap-3 py-1"}>
+      <Waveform className={isCompact ? "h-16" : "h-[124px]"} {...waveform} />
       <View
         accessible
         role="timer"

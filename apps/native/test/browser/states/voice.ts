@@ -8,6 +8,7 @@ import {
   denyMicrophone,
   openVoiceReason,
   recordUntil,
+  resetMicrophonePermission,
   stopAndSave,
 } from "../voice-actions";
 
@@ -65,7 +66,12 @@ async function saveRecording(page: Page) {
 
 export const VOICE_STATES: ScreenState[] = [
   { name: "voice-locked", url: "/?scenario=one-habit", reach: openVoiceReason },
-  { name: "voice-explanation", url: PREMIUM, reach: openVoiceReason },
+  {
+    name: "voice-explanation",
+    url: PREMIUM,
+    prepare: resetMicrophonePermission,
+    reach: openVoiceReason,
+  },
   { name: "voice-denied", url: PREMIUM, prepare: denyMicrophone, reach: openVoiceReason },
   createState("voice-ready"),
   createState("voice-recording", async (page) => {
