@@ -30,7 +30,7 @@ function hasPriority(candidate: Milestone, current: Milestone): boolean {
 
 /** A milestone's own title and body would reveal the habit, so only its span is used. */
 export function getMilestoneText(span: string) {
-  return { title: `You’ve reached ${span}`, body: "Take a moment to see how far you’ve come." };
+  return { title: `You’ve reached ${span}`, body: "See how far you’ve come." };
 }
 
 function createNotification(at: number, { habitId, milestone }: HabitMilestone): LocalNotification {

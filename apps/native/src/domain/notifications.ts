@@ -14,7 +14,7 @@ import { parseTimeOfDay, setTimeOfDay } from "./time-of-day";
 const MAX_PENDING_COUNT = 60;
 const PEAK_HOUR_DAY_COUNT = 14;
 export const PEAK_HOUR_LEAD_MINUTES = 15;
-const TRIAL_LEAD_MS = 2 * DAY_MS;
+const TRIAL_REMINDER_DAYS = 2;
 
 export type NotificationSources = {
   habits: Habit[];
@@ -55,10 +55,10 @@ function createTrialNotification(expiresAt: number): LocalNotification {
   return {
     id: "trial-end",
     channel: "reminders",
-    title: "Your free trial ends in 2 days",
+    title: `Your free trial ends in ${TRIAL_REMINDER_DAYS} days`,
     body: "It then renews, unless you cancel in your store settings.",
     target: { type: "plans" },
-    trigger: { type: "date", at: expiresAt - TRIAL_LEAD_MS },
+    trigger: { type: "date", at: expiresAt - TRIAL_REMINDER_DAYS * DAY_MS },
   };
 }
 

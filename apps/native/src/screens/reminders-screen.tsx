@@ -16,7 +16,9 @@ export function RemindersScreen() {
       <Text role="heading" variant="title" className="pt-2">
         Gentle and discreet.
       </Text>
-      <Text tone="muted">A reminder never names your habit, so anyone can see your screen.</Text>
+      <Text tone="muted">
+        A reminder never names your habit, in case someone else sees your screen.
+      </Text>
       <PermissionCard />
       <ListGroup>
         <MilestoneSwitch />

@@ -17,7 +17,7 @@ export function MilestoneSwitch() {
   return (
     <SwitchRow
       label="Milestones"
-      description="One reached at night waits for morning."
+      description="When you reach one, never at night."
       icon={Award01Icon}
       isOn={isEnabled}
       onChange={setEnabled}

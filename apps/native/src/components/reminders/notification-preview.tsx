@@ -16,7 +16,7 @@ export function NotificationPreview() {
         <View className="flex-row items-center gap-3 self-stretch rounded-[22px] bg-surface p-3.5">
           <AppMark size={40} />
           <View className="flex-1">
-            <Text variant="strong" maxFontSizeMultiplier={1}>
+            <Text variant="strong" maxFontSizeMultiplier={1} className="text-[14px]">
               {title}
             </Text>
             <Text variant="small" tone="muted" maxFontSizeMultiplier={1}>

@@ -27,7 +27,7 @@ export function PeakHourSwitch() {
 
   function getDescription() {
     if (!isPremium) return `${TIMING_TEXT}. Part of Premium.`;
-    if (noticeInstant === null) return `${TIMING_TEXT}, once you’ve logged a few more cravings.`;
+    if (noticeInstant === null) return `${TIMING_TEXT}. Needs more craving logs.`;
     return `At ${formatTime(noticeInstant)}, ${TIMING_TEXT}.`;
   }
 

@@ -25,7 +25,7 @@ export function PermissionCard() {
         title="Wane needs your permission"
         message="Until you allow notifications, milestones show in the app only."
       >
-        <Button label="Allow notifications" onPress={requestPermission} className="grow" />
+        <Button label="Allow notifications" onPress={requestPermission} className="shrink grow" />
       </ReminderCard>
     );
   }
@@ -37,7 +37,11 @@ export function PermissionCard() {
         title="Notifications are off"
         message="Milestones show in the app only. To get reminders, allow notifications for Wane in your phone’s settings."
       >
-        <Button label="Open settings" onPress={() => void system.openSettings()} className="grow" />
+        <Button
+          label="Open settings"
+          onPress={() => void system.openSettings()}
+          className="shrink grow"
+        />
       </ReminderCard>
     );
   }

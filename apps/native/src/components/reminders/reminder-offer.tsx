@@ -31,8 +31,12 @@ export function ReminderOffer() {
       title="Hear about your milestones"
       message="A short note when you reach one. It never names your habit."
     >
-      <Button label="Turn on reminders" onPress={acceptOffer} className="min-h-11 grow py-2" />
-      <Button label="Dismiss" variant="ghost" onPress={dismissOffer} className="grow" />
+      <Button
+        label="Turn on reminders"
+        onPress={acceptOffer}
+        className="min-h-11 shrink grow py-2"
+      />
+      <Button label="Dismiss" variant="ghost" onPress={dismissOffer} className="shrink grow" />
     </ReminderCard>
   );
 }

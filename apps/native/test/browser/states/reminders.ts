@@ -30,4 +30,13 @@ export const REMINDER_STATES: ScreenState[] = [
       await press(page, "Reminder time");
     },
   },
+  {
+    name: "reminders-peak-hour-offer",
+    url: "/?scenario=multiple-habits&notifications=denied",
+    reach: async (page) => {
+      await openTab(page, "Insights");
+      await getControl(page, "Peak hour heads-up", "switch").click();
+      await getControl(page, "Open settings").scrollIntoViewIfNeeded();
+    },
+  },
 ];
