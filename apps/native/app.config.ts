@@ -47,6 +47,7 @@ const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
       description: "Your days and money saved.",
       minWidth: "110dp",
       targetCellWidth: 2,
+      previewImage: "./assets/widget-preview-small.png",
     },
     {
       ...ANDROID_WIDGET_DEFAULTS,
@@ -55,6 +56,7 @@ const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
       description: "Your streak, your next milestone and SOS.",
       minWidth: "250dp",
       targetCellWidth: 4,
+      previewImage: "./assets/widget-preview-medium.png",
     },
   ],
 };
