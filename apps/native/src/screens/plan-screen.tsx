@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { ScrollView } from "react-native";
 
 import { HabitChips } from "@/components/habit/habit-chips";
 import { HabitPlan } from "@/components/plan/habit-plan";
@@ -26,7 +27,14 @@ export function PlanScreen({ route }: ScreenProps<"Plan">) {
       habit={habit}
       habitPicker={
         canSwitchHabit && (
-          <HabitChips habits={activeHabits} selectedId={habit.id} onSelect={setSelectedId} />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            className="-mx-5 grow-0"
+            contentContainerClassName="px-5"
+          >
+            <HabitChips habits={activeHabits} selectedId={habit.id} onSelect={setSelectedId} />
+          </ScrollView>
         )
       }
     />

@@ -1,6 +1,7 @@
 import FavouriteIcon from "@hugeicons/core-free-icons/FavouriteIcon";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { CRISIS_RESPONSE } from "@wane/api/plan";
+import { Fragment } from "react";
 import { View } from "react-native";
 
 import { URGENT_TOPICS } from "@/domain/helplines";
@@ -8,6 +9,7 @@ import { WHITE } from "@/theme/palettes";
 
 import { HelplineList } from "../resources/helpline-list";
 import { Button } from "../ui/button";
+import { Card } from "../ui/card";
 import { HeroCard } from "../ui/hero-card";
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
@@ -22,25 +24,25 @@ export function CrisisReply() {
     );
   }
 
-  return (
-    <>
-      {CRISIS_RESPONSE.sections.map(({ heading, items }) => (
-        <HeroCard key={heading} role="alert" aria-live="polite" className="gap-2.5">
-          <View className="flex-row items-center gap-2.5">
-            <Icon icon={FavouriteIcon} color={WHITE} size={26} />
-            <Text role="heading" variant="subtitle" tone="white" className="flex-1">
-              {heading}
-            </Text>
-          </View>
-          {items.map((item) => (
-            <Text key={item} tone="white">
-              {item}
-            </Text>
-          ))}
-        </HeroCard>
-      ))}
+  // Only the first item precedes the helplines, which keeps them in view on a small phone.
+  return CRISIS_RESPONSE.sections.map(({ heading, items: [firstItem, ...otherItems] }) => (
+    <Fragment key={heading}>
+      <HeroCard role="alert" aria-live="polite" className="gap-2.5">
+        <View className="flex-row items-center gap-2.5">
+          <Icon icon={FavouriteIcon} color={WHITE} size={26} />
+          <Text role="heading" variant="subtitle" tone="white" className="flex-1">
+            {heading}
+          </Text>
+        </View>
+        <Text tone="white">{firstItem}</Text>
+      </HeroCard>
       <HelplineList topics={URGENT_TOPICS} />
-      <Button label="Open Resources" variant="secondary" onPress={openResources} />
-    </>
-  );
+      <Card>
+        {otherItems.map((item) => (
+          <Text key={item}>{item}</Text>
+        ))}
+        <Button label="Open Resources" variant="secondary" onPress={openResources} />
+      </Card>
+    </Fragment>
+  ));
 }

@@ -39,8 +39,8 @@ const FAILURE_CONTENT: Record<PlanFailure, FailureContent> = {
   },
   refused: {
     icon: CloudAlertIcon,
-    title: "Your plan couldn’t be built",
-    message: "Something went wrong on the server. Your answers are saved, so you can try again.",
+    title: "That didn’t work",
+    message: "The server couldn’t build your plan. Your answers are saved, so you can try again.",
     canRetry: true,
   },
   malformed: {
@@ -100,7 +100,11 @@ export function PlanFailureState({
     >
       {children}
       <View role="alert" aria-live="polite" className="grow">
-        <EmptyState illustration={<IconScene icon={icon} />} title={title} message={message} />
+        <EmptyState
+          illustration={<IconScene icon={icon} height={180} />}
+          title={title}
+          message={message}
+        />
       </View>
     </PlanFrame>
   );

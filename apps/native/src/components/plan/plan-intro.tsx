@@ -19,12 +19,14 @@ const BENEFITS = [
 /** For a habit that has no plan yet. */
 export function PlanIntro() {
   return (
-    <>
-      <EmptyState
-        illustration={<IconScene icon={SparklesIcon} height={190} />}
-        title="A plan that fits you"
-        message="Eight short questions about your triggers, history and reasons. Not medical advice."
-      />
+    <View className="grow justify-center gap-3.5">
+      <View>
+        <EmptyState
+          illustration={<IconScene icon={SparklesIcon} height={210} />}
+          title="A plan that fits you"
+          message="Eight short questions about your triggers, history and reasons. Not medical advice."
+        />
+      </View>
       <Card className="gap-2.5">
         {BENEFITS.map(({ icon, label }) => (
           <View key={label} className="flex-row items-center gap-3">
@@ -35,6 +37,6 @@ export function PlanIntro() {
           </View>
         ))}
       </Card>
-    </>
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import SparklesIcon from "@hugeicons/core-free-icons/SparklesIcon";
-import { ALCOHOL_WITHDRAWAL_WARNING, isWrittenByModel } from "@wane/api/plan";
+import { isWrittenByModel } from "@wane/api/plan";
 import { cn } from "heroui-native/utils";
 import { View } from "react-native";
 
@@ -11,9 +11,10 @@ import { KIND_STYLES } from "@/theme/kind-styles";
 import { Badge } from "../ui/badge";
 import { Card } from "../ui/card";
 import { HeroCard } from "../ui/hero-card";
-import { MedicalNotice, Notice } from "../ui/notice";
+import { MedicalNotice } from "../ui/notice";
 import { Text } from "../ui/text";
 import { PlanStepsCard } from "./plan-steps-card";
+import { PlanWithdrawalWarning } from "./plan-withdrawal-warning";
 
 type ItemsCardProps = { title: string; items: string[]; isAccented?: boolean };
 
@@ -37,7 +38,7 @@ export function PlanSections({ habit, plan }: { habit: Habit; plan: Plan }) {
 
   return (
     <>
-      {hasWithdrawalWarning && <Notice tone="warning">{ALCOHOL_WITHDRAWAL_WARNING}</Notice>}
+      {hasWithdrawalWarning && <PlanWithdrawalWarning />}
       <HeroCard className="gap-2.5">
         <View className="flex-row flex-wrap gap-2">
           <Badge label="Strategy" tone="white" icon={SparklesIcon} />

@@ -1,6 +1,6 @@
 import Shield01Icon from "@hugeicons/core-free-icons/Shield01Icon";
-import { MAX_ANSWER_LENGTH, type QuestionId } from "@wane/api/plan-answers";
-import { type ReactNode, useEffect, useState } from "react";
+import { MAX_ANSWER_LENGTH, QUESTION_IDS, type QuestionId } from "@wane/api/plan-answers";
+import { useEffect, useState } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
 import type { Habit } from "@/domain/habit";
@@ -10,13 +10,25 @@ import { usePalette } from "@/hooks/use-theme";
 
 import { Button } from "../ui/button";
 import { Icon } from "../ui/icon";
+import { ProgressBar } from "../ui/progress-bar";
 import { FormScreen } from "../ui/screen";
-import { Section } from "../ui/section";
+import { ScreenHeader } from "../ui/screen-header";
 import { Text } from "../ui/text";
 import { NoteField } from "../ui/text-field";
 import { ChoiceOptions, TriggerOptions } from "./answer-options";
 
 const SUGGESTION_HINT = "Pick all that fit. Your craving log gave you a start.";
+
+function QuestionHeader({ questionNumber }: { questionNumber: number }) {
+  return (
+    <>
+      <ScreenHeader title={`Question ${questionNumber} of ${QUESTION_IDS.length}`} />
+      <View className="px-5 pt-1 pb-2">
+        <ProgressBar fraction={questionNumber / QUESTION_IDS.length} />
+      </View>
+    </>
+  );
+}
 
 function PrivacyNote() {
   const { muted } = usePalette();
@@ -33,7 +45,6 @@ function PrivacyNote() {
 }
 
 type QuestionStepProps = {
-  header: ReactNode;
   habit: Habit;
   questionId: QuestionId;
   /** Undefined until the user has answered or skipped the question. */
@@ -45,7 +56,6 @@ type QuestionStepProps = {
 };
 
 export function QuestionStep({
-  header,
   habit,
   questionId,
   draftAnswer,
@@ -54,7 +64,7 @@ export function QuestionStep({
   onContinue,
 }: QuestionStepProps) {
   const suggestedTriggers = useSuggestedTriggers(habit.id);
-  const [rejectedQuestionId, setRejectedQuestionId] = useState<QuestionId | null>(null);
+  const [hasAttemptedSubmit, setHasAttemptedSubmit] = useState(false);
 
   const question = QUESTIONS[questionId];
   const title = getQuestionTitle(questionId, habit.kind);
@@ -62,32 +72,32 @@ export function QuestionStep({
   const answer = draftAnswer ?? (hasSuggestion ? suggestedTriggers : "");
   const error = validateAnswer(questionId, answer);
   // An empty answer shows its error only after Continue.
-  const visibleError =
-    answer.trim() !== "" || rejectedQuestionId === questionId ? error : undefined;
+  const visibleError = answer.trim() !== "" || hasAttemptedSubmit ? error : undefined;
 
-  // Focus stays on Continue between questions, so a screen reader would miss the change.
+  // The route is the same for every question, so a screen reader would miss the change.
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   function submitAnswer() {
     if (error === undefined) onContinue(answer);
-    else setRejectedQuestionId(questionId);
+    else setHasAttemptedSubmit(true);
   }
 
   return (
     <FormScreen
-      header={header}
-      footer={
-        <>
-          {visibleError !== undefined && <Section error={visibleError} />}
-          <Button label="Continue" onPress={submitAnswer} />
-        </>
-      }
+      header={<QuestionHeader questionNumber={QUESTION_IDS.indexOf(questionId) + 1} />}
+      footer={<Button label="Continue" onPress={submitAnswer} />}
     >
       <View className="gap-2 pt-4">
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text tone="muted">{hasSuggestion ? SUGGESTION_HINT : question.hint}</Text>
+        {visibleError === undefined ? (
+          <Text tone="muted">{hasSuggestion ? SUGGESTION_HINT : question.hint}</Text>
+        ) : (
+          <Text role="alert" aria-live="polite" tone="danger">
+            {visibleError}
+          </Text>
+        )}
       </View>
       {question.type === "triggers" && (
         <TriggerOptions label={title} answer={answer} onSelect={onSelect} />
@@ -102,7 +112,6 @@ export function QuestionStep({
       )}
       {question.type === "text" && (
         <NoteField
-          key={questionId}
           label={title}
           placeholder={question.placeholder}
           value={answer}

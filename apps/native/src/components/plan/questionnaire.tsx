@@ -1,14 +1,11 @@
 import { StackActions, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { QUESTION_IDS, type QuestionId } from "@wane/api/plan-answers";
 import { useRef, useState } from "react";
-import { View } from "react-native";
 
 import type { Habit } from "@/domain/habit";
 import { findIncompleteQuestion, parseAnswers } from "@/domain/plan-questions";
 import { useBuildPlan } from "@/hooks/use-build-plan";
 
-import { ProgressBar } from "../ui/progress-bar";
-import { ScreenHeader } from "../ui/screen-header";
 import { AnswerReview } from "./answer-review";
 import { QuestionStep } from "./question-step";
 import { useAnswerDraft } from "./use-answer-draft";
@@ -60,14 +57,8 @@ export function Questionnaire({ habit }: { habit: Habit }) {
   }
   return (
     <QuestionStep
-      header={
-        <>
-          <ScreenHeader title={`Question ${stepIndex + 1} of ${QUESTION_IDS.length}`} />
-          <View className="px-5 pt-1 pb-2">
-            <ProgressBar fraction={(stepIndex + 1) / QUESTION_IDS.length} />
-          </View>
-        </>
-      }
+      // Each question starts at the top of its scroll view, with no error shown.
+      key={step}
       habit={habit}
       questionId={step}
       draftAnswer={answers[step]}

@@ -1,6 +1,8 @@
 import type { Page, Route } from "@playwright/test";
 import { formatModelVersion, PLAN_HEADINGS } from "@wane/api/plan";
 
+import { DAY_MS } from "@/domain/time";
+
 import { answerQuestions, answerUntilReasons, REASONS_QUESTION } from "../plan-actions";
 import { choose, getControl, getText, press, scrollBy, typeInto } from "../preview";
 import type { ScreenState } from "../screen-state";
@@ -130,7 +132,7 @@ export const PLAN_STATES: ScreenState[] = [
     url: "/?scenario=one-habit&tier=trial",
     reach: async (page) => {
       await press(page, "My plan");
-      await page.clock.fastForward("240:00:00");
+      await page.clock.fastForward(10 * DAY_MS);
       await getControl(page, "See Premium").waitFor();
     },
   },
