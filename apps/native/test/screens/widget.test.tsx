@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { HOUR_MS } from "@/domain/time";
@@ -10,12 +10,11 @@ import {
   choose,
   openTab,
   press,
-  setSwitch,
+  flushUpdates,
   spendInBackground,
 } from "../support/actions";
 import { renderApp } from "../support/render-app";
 
-const NAME_SWITCH = "Show the habit’s name";
 // Smoking was created first, so it leads on Home.
 const SMOKING: HabitSeed = { dailySpend: 8, streakHours: 48, earlierStreakHours: [500] };
 const ALCOHOL: HabitSeed = { kind: "alcohol", dailySpend: 10, streakHours: 240 };
@@ -33,6 +32,12 @@ async function openWidgetScreen(options?: AppOptions) {
   await openTab("Settings");
   await press("Widget");
   return context;
+}
+
+/** By label, because Testing Library does not give Android's switch a role. */
+async function setNameVisible(isOn: boolean) {
+  fireEvent(screen.getByLabelText("Show the habit’s name"), "valueChange", isOn);
+  await flushUpdates();
 }
 
 function getPreview(description: string) {
@@ -64,7 +69,7 @@ describe("the Widget screen", () => {
 
   test("the switch adds the name to the preview and the widget", async () => {
     const { getContent } = await openWidgetScreen();
-    await setSwitch(NAME_SWITCH, true);
+    await setNameVisible(true);
 
     expect(getPreview("Smoking, 2 days, $16 saved")).toBeOnTheScreen();
     expect(getContent()).toMatchObject({ streak: { identity: { name: "Smoking" } } });
@@ -72,14 +77,14 @@ describe("the Widget screen", () => {
 
   test("switching the name off removes it from the snapshot", async () => {
     const { widget } = await openWidgetScreen({ settings: { isWidgetNameVisible: true } });
-    await setSwitch(NAME_SWITCH, false);
+    await setNameVisible(false);
 
     expect(widget.getSnapshot()?.habit?.identity).toBeNull();
   });
 
   test("archiving a named habit does not put another name on the widget", async () => {
     const { getContent } = await openWidgetScreen();
-    await setSwitch(NAME_SWITCH, true);
+    await setNameVisible(true);
     await press("Back");
     await openTab("Home");
     for (const name of [/^Smoking, /, "More actions", "Archive", "Archive habit"])

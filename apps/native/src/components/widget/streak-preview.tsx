@@ -24,7 +24,9 @@ function Identity({ identity }: Pick<StreakContent, "identity">) {
   if (!identity) return <Crescent size={22} />;
   return (
     <View className="shrink flex-row items-center gap-1.5">
-      <Icon icon={KIND_STYLES[identity.kind].icon} color={WHITE} />
+      <View>
+        <Icon icon={KIND_STYLES[identity.kind].icon} color={WHITE} />
+      </View>
       <PreviewText variant="strong" fontSize={14} className="shrink">
         {identity.name}
       </PreviewText>
