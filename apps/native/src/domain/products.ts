@@ -4,6 +4,9 @@ import { formatCount } from "./wording";
 const MONTHS_PER_YEAR = 12;
 const PRICE_SUFFIXES = { monthly: "a month", yearly: "a year", lifetime: "once" };
 
+/** How many days before a trial ends its reminder is sent. */
+export const TRIAL_REMINDER_DAYS = 2;
+
 /** In display order. */
 export const PRODUCT_IDS: ProductId[] = ["monthly", "yearly", "lifetime"];
 

@@ -12,7 +12,7 @@ import type { ScreenProps } from "@/navigation/routes";
 const DEFAULT_HEADLINE = "More help for the long run.";
 
 const HEADLINES: Record<PremiumFeature, string> = {
-  habits: "Quit more than one thing.",
+  habits: "Quit more than one\u00A0thing.",
   timeline: "See the whole road ahead.",
   insights: "Learn when your cravings come.",
   voice: "Hear your own reason to stop.",

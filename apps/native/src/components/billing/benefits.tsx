@@ -20,18 +20,21 @@ const BENEFITS = [
   {
     icon: PaintBoardIcon,
     title: "Widgets, themes",
-    detail: "Your home screen, and three more looks",
+    detail: "Your streak at a glance, in four looks",
   },
 ];
 
-/** Two columns, or one when a title needs the room. */
 export function BenefitGrid() {
   return (
     <View className="flex-row flex-wrap gap-y-2">
       {BENEFITS.map(({ icon, title }) => (
-        <View key={title} className="max-w-full min-w-[50%] flex-row items-center gap-2.5">
+        <View key={title} className="w-1/2 flex-row items-center gap-2.5 pr-1">
           <IconTile icon={icon} size={36} />
-          <Text variant="strong" className="shrink text-[14px]">
+          <Text
+            variant="strong"
+            maxFontSizeMultiplier={1.5}
+            className="shrink text-[14px] leading-[18px]"
+          >
             {title}
           </Text>
         </View>
@@ -45,7 +48,7 @@ export function BenefitList({ label }: { label: string }) {
     <Section label={label} className="pt-1.5">
       <ListGroup>
         {BENEFITS.map(({ icon, title, detail }) => (
-          <View key={title} accessible className="flex-row items-center gap-3 py-2.5">
+          <View key={title} accessible className="flex-row items-center gap-3 py-2">
             <IconTile icon={icon} size={36} />
             <View className="flex-1">
               <Text variant="strong">{title}</Text>

@@ -5,15 +5,13 @@ import RefreshIcon from "@hugeicons/core-free-icons/RefreshIcon";
 import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon";
 import { View } from "react-native";
 
-import { formatPrice, type Product } from "@/domain/products";
+import { formatPrice, type Product, TRIAL_REMINDER_DAYS } from "@/domain/products";
 import { useAreNotificationsAllowed } from "@/hooks/use-notification-permission";
 import { usePalette } from "@/hooks/use-theme";
 
 import { Card } from "../ui/card";
 import { Icon, type IconSource } from "../ui/icon";
 import { Text } from "../ui/text";
-
-const TRIAL_REMINDER_DAYS = 2;
 
 const NEXT_STEPS = {
   monthly: { time: "Monthly", text: "Renews until you cancel", icon: RefreshIcon },

@@ -20,7 +20,7 @@ export const PURCHASE_MESSAGES: Record<PurchaseOutcome, OutcomeMessage | null> =
     tone: "muted",
   },
   failed: {
-    text: "The purchase didn’t go through. Check your payment method in the store, then try again.",
+    text: "The purchase didn’t go through. Check your payment method.",
     tone: "danger",
   },
 };

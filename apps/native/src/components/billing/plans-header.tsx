@@ -22,7 +22,8 @@ export function PlansHeader({ isRestoring, isRestoreDisabled, onRestore }: Plans
 
   return (
     <View
-      className="flex-row items-center justify-between gap-3 px-5 pb-1.5"
+      // The 1 pt overlap hides the seam that pixel rounding leaves above the hero.
+      className="z-10 -mb-px flex-row items-center justify-between gap-3 px-5 pb-1.5"
       style={{ paddingTop: paddingTop + 4, backgroundColor: heroGradientStart }}
     >
       {isFocused && <StatusBar style="light" />}

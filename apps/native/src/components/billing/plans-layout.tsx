@@ -19,7 +19,7 @@ function PlansHero({ headline }: { headline: string }) {
       className="rounded-b-[32px]"
       style={{ boxShadow: `0 14px 26px -12px ${applyOpacity(heroGradientStart, 0.7)}` }}
     >
-      <View className="flex-row items-center gap-4 overflow-hidden rounded-b-[32px] px-5 pt-1.5 pb-6">
+      <View className="flex-row items-center gap-3 overflow-hidden rounded-b-[32px] px-5 pt-1.5 pb-6">
         <Gradient from={heroGradientStart} to={heroGradientEnd} />
         <Waves />
         <View className="absolute top-0 right-0 h-2/3 w-1/4 opacity-70">
@@ -34,7 +34,7 @@ function PlansHero({ headline }: { headline: string }) {
           </Text>
         </View>
         <View className="pt-5 pr-1">
-          <Crescent size={58} glowColor={sosHighlight} />
+          <Crescent size={60} glowColor={sosHighlight} />
         </View>
       </View>
     </View>
@@ -55,7 +55,7 @@ export function PlansLayout({ headline, notice, footer, children }: PlansLayoutP
       {/* Overscroll would open a gap between the header and the hero. */}
       <ScrollView bounces={false} overScrollMode="never">
         <PlansHero headline={headline} />
-        <View className="gap-3 px-5 pt-4 pb-2">{children}</View>
+        <View className="gap-3 px-5 pt-5 pb-2">{children}</View>
       </ScrollView>
       {/* The links' 44 pt targets already leave 12 pt beneath their text. */}
       <View className="px-5 pt-2" style={{ paddingBottom: paddingBottom - 12 }}>

@@ -26,8 +26,8 @@ const OFFLINE_CARD = {
 };
 const UNAVAILABLE_CARD = {
   icon: Store01Icon,
-  title: "Plans aren’t available right now",
-  detail: "The store has no prices to show. One habit, SOS and the helplines are always free.",
+  title: "Plans are unavailable",
+  detail: "The store has no prices right now. One habit, SOS and helplines are always free.",
 };
 
 function FreeTierNote() {

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { DAY_MS } from "../../../src/domain/time";
 import { choose, getControl, getText, openTab, press } from "../preview";
 import type { ScreenState } from "../screen-state";
 import { setBillingBehaviour } from "../store";
@@ -26,6 +27,11 @@ async function holdStoreReplies(page: Page) {
 
 export const BILLING_STATES: ScreenState[] = [
   { name: "billing-plans", url: FREE, reach: (page) => press(page, "Add habit") },
+  {
+    name: "billing-plans-reminder",
+    url: `${FREE}&notifications=granted`,
+    reach: (page) => press(page, "Add habit"),
+  },
   {
     name: "billing-plans-lifetime-selected",
     url: FREE,
@@ -104,6 +110,14 @@ export const BILLING_STATES: ScreenState[] = [
     url: `${FREE}&tier=${tier}`,
     reach: (page: Page) => openFromSettings(page, "Plans"),
   })),
+  {
+    name: "billing-grace-period",
+    url: `${FREE}&tier=trial`,
+    reach: async (page) => {
+      await openFromSettings(page, "Plans");
+      await page.clock.fastForward(5.5 * DAY_MS);
+    },
+  },
   { name: "billing-themes-locked", url: FREE, reach: (page) => openTab(page, "Settings") },
   {
     name: "billing-themes-unlocked",
