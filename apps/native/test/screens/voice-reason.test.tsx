@@ -1,8 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { VoiceHeading } from "@/components/voice/voice-layout";
 import { getVoiceReason, replaceVoiceReason } from "@/db/queries/voice-reasons";
+import { createSosSession } from "@/domain/sos";
 import { SECOND_MS } from "@/domain/time";
+import { setSosSession } from "@/stores/sos-store";
 
 import {
   advanceTime,
@@ -368,6 +370,21 @@ describe("SOS", () => {
       url: "wane://sos",
       settings: { isAppLockEnabled: true },
     });
+
+    expect(queryBreathing()).toBeVisible();
+    expect(services.voice.playRecording).not.toHaveBeenCalled();
+  });
+
+  test("a session in its voice phase does not play while the app is locked", async () => {
+    const { services } = await launchApp({
+      hasRecording: true,
+      url: "wane://sos",
+      settings: { isAppLockEnabled: true },
+    });
+    act(() =>
+      setSosSession(createSosSession({ id: "restored", habitId: null, voiceSeconds: 22 }, NOW)),
+    );
+    await flushUpdates();
 
     expect(queryBreathing()).toBeVisible();
     expect(services.voice.playRecording).not.toHaveBeenCalled();
