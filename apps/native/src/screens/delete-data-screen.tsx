@@ -16,7 +16,6 @@ import { TextField } from "@/components/ui/text-field";
 import { useDeleteAllData } from "@/hooks/use-delete-all-data";
 
 const CONFIRMATION_WORD = "DELETE";
-const FIELD_LABEL = `Type ${CONFIRMATION_WORD} to confirm`;
 
 export function DeleteDataScreen() {
   const { navigate } = useNavigation();
@@ -46,15 +45,15 @@ export function DeleteDataScreen() {
     >
       <FileScene icon={Delete02Icon} />
       <Text role="heading" variant="title" className="pt-2">
-        Erase it all from this phone.
+        Erase everything.
       </Text>
       <Text tone="muted">
         Your habits, streaks, cravings, plans, voice recording and settings will be gone. This can’t
         be undone.
       </Text>
-      <Section label={FIELD_LABEL}>
+      <Section label={`Type “${CONFIRMATION_WORD}” to confirm`}>
         <TextField
-          label={FIELD_LABEL}
+          label={`Type ${CONFIRMATION_WORD} to confirm`}
           value={typedText}
           onChangeText={setTypedText}
           autoCapitalize="characters"

@@ -13,8 +13,10 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Text } from "@/components/ui/text";
 import { useExportCleanup, useExportData, useRecordCounts } from "@/hooks/use-export-data";
+import { useHabits } from "@/hooks/use-habits";
 
 export function ExportDataScreen() {
+  const habits = useHabits();
   const counts = useRecordCounts();
   const { mutate, isPending, isError } = useExportData();
   useExportCleanup();
@@ -46,7 +48,7 @@ export function ExportDataScreen() {
         One file holds your streaks, notes, plans and settings. Keep it as a backup, or restore it
         on a new phone.
       </Text>
-      <RecordCounts {...counts} />
+      <RecordCounts habits={habits} {...counts} />
       <ListGroup>
         <FactRow
           tile={<IconTile icon={MicOff01Icon} size={40} />}

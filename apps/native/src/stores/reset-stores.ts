@@ -1,6 +1,7 @@
 import { useAppLockStore } from "./app-lock-store";
 import { closeCravingSheet } from "./craving-sheet-store";
 import { useEntitlementStore } from "./entitlement-store";
+import { usePlanBuildStore } from "./plan-build-store";
 import { useSettingsStore } from "./settings-store";
 import { useSosStore } from "./sos-store";
 import { storage } from "./storage";
@@ -23,6 +24,7 @@ export function resetStores(): void {
   useSosStore.setState(useSosStore.getInitialState());
   useAppLockStore.setState(useAppLockStore.getInitialState());
   useUpgradeStore.setState(useUpgradeStore.getInitialState());
+  usePlanBuildStore.setState(usePlanBuildStore.getInitialState(), true);
   closeCravingSheet();
   eraseStorage();
 }

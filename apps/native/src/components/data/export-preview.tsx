@@ -70,8 +70,8 @@ export function ExportPreview({ fileName, contents }: PickedExport) {
         <Crescent size={48} />
       </HeroCard>
       <RecordCounts
-        habitCount={habits.length}
-        streakCount={streakRecords.length}
+        habits={habits}
+        closedStreakCount={streakRecords.length}
         cravingCount={cravingLogs.length}
       />
       {habits.length > 0 && <HabitList habits={habits} plans={plans} />}

@@ -1,10 +1,15 @@
+import type { Habit } from "@/domain/habit";
 import { pluralize } from "@/domain/wording";
 import { useFormat } from "@/hooks/use-format";
 
 import { StatRow, StatTile } from "../ui/stat-tile";
 import { Text } from "../ui/text";
 
-type RecordCountsProps = { habitCount: number; streakCount: number; cravingCount: number };
+type RecordCountsProps = {
+  habits: Pick<Habit, "status">[];
+  closedStreakCount: number;
+  cravingCount: number;
+};
 
 function CountTile({ count, noun }: { count: number; noun: string }) {
   const { formatNumber } = useFormat();
@@ -15,11 +20,12 @@ function CountTile({ count, noun }: { count: number; noun: string }) {
   );
 }
 
-export function RecordCounts({ habitCount, streakCount, cravingCount }: RecordCountsProps) {
+export function RecordCounts({ habits, closedStreakCount, cravingCount }: RecordCountsProps) {
+  const currentStreakCount = habits.filter(({ status }) => status === "active").length;
   return (
     <StatRow>
-      <CountTile count={habitCount} noun="habit" />
-      <CountTile count={streakCount} noun="past streak" />
+      <CountTile count={habits.length} noun="habit" />
+      <CountTile count={closedStreakCount + currentStreakCount} noun="streak" />
       <CountTile count={cravingCount} noun="craving" />
     </StatRow>
   );

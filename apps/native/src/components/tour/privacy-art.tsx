@@ -26,17 +26,8 @@ export function PrivacyArt() {
         <Glow color={sosHighlight} />
       </ArtSquare>
       <ArtLayer>
-        <Circle
-          {...center}
-          r={164}
-          fill="none"
-          stroke={sosHighlight}
-          strokeWidth={2.5}
-          strokeLinecap="round"
-          strokeDasharray="0.1 11"
-          opacity={0.6}
-        />
-        <Circle {...center} r={140} fill={WHITE} opacity={0.05} />
+        <Circle {...center} r={164} fill={WHITE} opacity={0.04} />
+        <Circle {...center} r={134} fill={WHITE} opacity={0.05} />
       </ArtLayer>
       <ArtSquare size={ART_SIZE}>
         <View className="rounded-[32px] border-[3px] border-white/90">
@@ -55,8 +46,8 @@ export function PrivacyArt() {
           </View>
         </View>
       </ArtSquare>
-      <ArtPill label="No account" icon={UserBlock01Icon} position={{ left: -4, top: 10 }} />
-      <ArtPill label="No tracking" icon={ViewOffIcon} position={{ right: -4, bottom: 8 }} />
+      <ArtPill label="No account" icon={UserBlock01Icon} position={{ left: 0, top: 4 }} />
+      <ArtPill label="No tracking" icon={ViewOffIcon} position={{ right: 0, bottom: 4 }} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import InformationCircleIcon from "@hugeicons/core-free-icons/InformationCircleIcon";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { usePalette } from "@/hooks/use-theme";
 
@@ -12,14 +12,20 @@ const MIN_ART_SIZE = 150;
 const MAX_ART_SIZE = 420;
 const HORIZONTAL_PADDING = 40;
 // The same on every card, so that the titles stay level during a swipe.
-const TEXT_HEIGHT = 250;
+const TEXT_HEIGHTS = { regular: 250, compact: 224 };
+const COMPACT_WIDTH = 360;
+const MAX_FONT_SCALE = 2;
 
-type TourCardProps = { card: TourCardContent; width: number; height: number };
+type TourCardProps = { card: TourCardContent; height: number };
 
-export function TourCard({ card, width, height }: TourCardProps) {
+export function TourCard({ card, height }: TourCardProps) {
   const { topic, title, message, Art, hasMedicalNotice } = card;
   const { sosHighlight } = usePalette();
-  const availableSize = Math.min(width - HORIZONTAL_PADDING, height - TEXT_HEIGHT, MAX_ART_SIZE);
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width < COMPACT_WIDTH;
+  const textHeight =
+    TEXT_HEIGHTS[isCompact ? "compact" : "regular"] * Math.min(fontScale, MAX_FONT_SCALE);
+  const availableSize = Math.min(width - HORIZONTAL_PADDING, height - textHeight, MAX_ART_SIZE);
   const artSize = Math.max(availableSize, MIN_ART_SIZE);
 
   return (
@@ -32,14 +38,14 @@ export function TourCard({ card, width, height }: TourCardProps) {
           <Art />
         </View>
       </View>
-      <View className="gap-2 pt-2" style={{ minHeight: TEXT_HEIGHT }}>
+      <View className="gap-2 pt-2" style={{ minHeight: textHeight }}>
         <Text variant="overline" tone="highlight">
           {topic}
         </Text>
-        <Text role="heading" variant={width < 360 ? "title" : "display"} tone="white">
+        <Text role="heading" variant={isCompact ? "title" : "display"} tone="white">
           {title}
         </Text>
-        <Text variant={width < 360 ? "body" : "lead"} tone="whiteMuted">
+        <Text variant={isCompact ? "body" : "lead"} tone="whiteMuted">
           {message}
         </Text>
         {hasMedicalNotice && (

@@ -43,7 +43,7 @@ export const TOUR_CARDS: TourCardContent[] = [
   {
     topic: "Privacy",
     title: "It stays on\nthis phone.",
-    message: "No account and no tracking. Only if you ask for a plan are its answers sent out.",
+    message: "No account, no tracking. Nothing is sent but your answers, if you ask for a plan.",
     Art: PrivacyArt,
     hasMedicalNotice: true,
   },

@@ -36,7 +36,7 @@ export function TourCarousel({ carouselRef, progress, onSnap }: TourCarouselProp
         style={{ width: window.width, height }}
         onSnapToItem={onSnap}
         onConfigurePanGesture={(pan) => pan.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])}
-        renderItem={({ item }) => <TourCard card={item} width={window.width} height={height} />}
+        renderItem={({ item }) => <TourCard card={item} height={height} />}
       />
     </View>
   );

@@ -1,23 +1,16 @@
 import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon";
 import { View } from "react-native";
-import type { SharedValue } from "react-native-reanimated";
-import { Pagination } from "react-native-reanimated-carousel";
+import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
 import { usePalette } from "@/hooks/use-theme";
-import { applyOpacity, WHITE } from "@/theme/palettes";
+import { WHITE } from "@/theme/palettes";
 
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 import { TOUR_CARDS } from "./tour-cards";
 
-const DOT_STYLE = {
-  width: 8,
-  height: 8,
-  borderRadius: 4,
-  backgroundColor: applyOpacity(WHITE, 0.35),
-};
-const ACTIVE_DOT_STYLE = { ...DOT_STYLE, width: 26, backgroundColor: WHITE };
+const DOT_STYLE = { height: 8, borderRadius: 4, backgroundColor: WHITE };
 
 export type TourAction = { label: string; onPress: () => void };
 
@@ -36,20 +29,30 @@ export function TourHeader({ action }: { action: TourAction }) {
   );
 }
 
+/** The library's `Pagination` reserves the active width for every dot, too wide for 320 pt. */
+function PageDot({ index, progress }: { index: number; progress: SharedValue<number> }) {
+  const animatedStyle = useAnimatedStyle(() => {
+    const proximity = Math.max(0, 1 - Math.abs(progress.get() - index));
+    return { width: 8 + 18 * proximity, opacity: 0.35 + 0.65 * proximity };
+  });
+  return <Animated.View style={[DOT_STYLE, animatedStyle]} />;
+}
+
 type TourFooterProps = { index: number; progress: SharedValue<number>; action: TourAction };
 
 export function TourFooter({ index, progress, action }: TourFooterProps) {
   const { sosGradientStart } = usePalette();
   return (
     <View className="flex-row items-center justify-between px-5 pt-2">
-      <View accessible role="img" aria-label={`Card ${index + 1} of ${TOUR_CARDS.length}`}>
-        <Pagination
-          count={TOUR_CARDS.length}
-          progress={progress}
-          dotStyle={DOT_STYLE}
-          activeDotStyle={ACTIVE_DOT_STYLE}
-          containerStyle={{ gap: 6 }}
-        />
+      <View
+        accessible
+        role="img"
+        aria-label={`Card ${index + 1} of ${TOUR_CARDS.length}`}
+        className="flex-row gap-1.5"
+      >
+        {TOUR_CARDS.map(({ topic }, dotIndex) => (
+          <PageDot key={topic} index={dotIndex} progress={progress} />
+        ))}
       </View>
       <Touchable
         {...action}

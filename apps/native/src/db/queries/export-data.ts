@@ -47,11 +47,10 @@ export function exportData(database: Database, settings: Settings, now: number):
 }
 
 export function countRecords(database: Database) {
-  const countRows = (table: typeof habits | typeof streakRecords | typeof cravingLogs) =>
+  const countRows = (table: typeof streakRecords | typeof cravingLogs) =>
     database.select({ rowCount: count() }).from(table).get()?.rowCount ?? 0;
   return {
-    habitCount: countRows(habits),
-    streakCount: countRows(streakRecords),
+    closedStreakCount: countRows(streakRecords),
     cravingCount: countRows(cravingLogs),
   };
 }

@@ -1,10 +1,9 @@
 // Each function returns the message for the first contradiction, or undefined when there is none.
-import { CRISIS_MODEL_VERSION, PLAN_HEADINGS, planResponseSchema } from "@wane/api/plan";
+import { CRISIS_MODEL_VERSION, planResponseSchema } from "@wane/api/plan";
 
+import { getSectionItems } from "../plan";
 import { getLengthSec } from "../streak";
 import type { UserRecords } from "./schemas";
-
-const FIRST_WEEK_INDEX = PLAN_HEADINGS.indexOf("First-week steps");
 
 /** The user's word for one record of each table. */
 export const RECORD_NAMES = {
@@ -71,7 +70,7 @@ function validateStreaks({ habits, streakRecords }: UserRecords): string | undef
 
 function validatePlans({ plans }: UserRecords): string | undefined {
   const canShowAll = plans.every((plan) => {
-    const stepCount = plan.sections[FIRST_WEEK_INDEX]?.items.length ?? 0;
+    const stepCount = getSectionItems(plan, "First-week steps").length;
     return (
       plan.modelVersion !== CRISIS_MODEL_VERSION &&
       planResponseSchema.safeParse(plan).success &&

@@ -9,13 +9,14 @@ import {
   EXPORT_VERSION,
   type ExportContents,
   findInvalidLogField,
+  formatSchema,
   habitSchema,
-  headerSchema,
   planAnswersSchema,
   planQuotaSchema,
   planSchema,
   streakRecordSchema,
   type UserRecords,
+  versionSchema,
 } from "./schemas";
 
 const MAX_FILE_MEGABYTES = 50;
@@ -61,8 +62,16 @@ function parseFields<Output>(schema: Schema<Output>, value: unknown, location: s
 
 function parseCravingLog(value: unknown, index: number): CravingLog {
   const fields: Partial<Record<keyof CravingLog, unknown>> = value ?? {};
-  const { id, habitId, at, intensity = null, trigger = null, note = "", outcome, viaSos } = fields;
-  const log = { id, habitId, at: parseInstant(at), intensity, trigger, note, outcome, viaSos };
+  const log = {
+    id: fields.id,
+    habitId: fields.habitId,
+    at: parseInstant(fields.at),
+    intensity: fields.intensity ?? null,
+    trigger: fields.trigger ?? null,
+    note: fields.note ?? "",
+    outcome: fields.outcome,
+    viaSos: fields.viaSos,
+  };
   const invalidField = findInvalidLogField(log);
   if (invalidField) throw createFieldError(describeRecord("cravingLogs", index), invalidField);
   return log as CravingLog;
@@ -71,9 +80,8 @@ function parseCravingLog(value: unknown, index: number): CravingLog {
 /** Throws a `RuleError` that names the cause unless `text` is a complete, consistent export. */
 export function parseExport(text: string): ExportContents {
   const json = parseJson(text);
-  const header = headerSchema.safeParse(json);
-  if (!header.success) throw new RuleError(FOREIGN_FILE_MESSAGE);
-  if (header.data.version > EXPORT_VERSION) {
+  if (!formatSchema.safeParse(json).success) throw new RuleError(FOREIGN_FILE_MESSAGE);
+  if (parseFields(versionSchema, json, "this file").version > EXPORT_VERSION) {
     throw new RuleError("A newer version of Wane made this file. Update Wane, then try again.");
   }
   if (text.includes("\uFFFD")) {

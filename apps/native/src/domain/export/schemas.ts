@@ -43,10 +43,8 @@ export const portableSettingsSchema = z.object({
   helplineRegion: z.string().nullable().default(null),
 });
 
-export const headerSchema = z.object({
-  format: z.literal(EXPORT_FORMAT),
-  version: z.number().int().positive(),
-});
+export const formatSchema = z.object({ format: z.literal(EXPORT_FORMAT) });
+export const versionSchema = z.object({ version: z.number().int().positive() });
 
 export const bodySchema = z.object({
   exportedAt: instant,
@@ -81,7 +79,7 @@ export const streakRecordSchema = z.object({
   lengthSec: count,
   endedBy: z.enum(["relapse", "archive"]),
   dailySpend,
-  note: z.string().max(MAX_NOTE_LENGTH).default(""),
+  note: z.preprocess((note) => note ?? "", z.string().max(MAX_NOTE_LENGTH)),
 });
 
 export const planAnswersSchema = z.object({
