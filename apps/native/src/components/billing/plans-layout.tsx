@@ -53,7 +53,7 @@ export function PlansLayout({ headline, notice, footer, children }: PlansLayoutP
   return (
     <>
       {/* Overscroll would open a gap between the header and the hero. */}
-      <ScrollView bounces={false} overScrollMode="never">
+      <ScrollView bounces={false} overScrollMode="never" tabIndex={0}>
         <PlansHero headline={headline} />
         <View className="gap-3 px-5 pt-5 pb-2">{children}</View>
       </ScrollView>
