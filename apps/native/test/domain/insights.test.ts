@@ -111,3 +111,8 @@ test("the sample's charts show the same total", () => {
   expect(sumValues(triggerShares.map((share) => share.logCount))).toBe(logCount);
   expect(sumValues(buckets.map((bucket) => bucket.logCount))).toBe(logCount);
 });
+
+test("the oldest long bucket starts on the day of the first log", () => {
+  const [oldest] = listBuckets("all", Date.parse("2017-01-12T09:00:00Z"), NOW);
+  expect(oldest.start).toBe(Date.parse("2017-01-12T00:00:00Z"));
+});

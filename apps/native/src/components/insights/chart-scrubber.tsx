@@ -49,6 +49,7 @@ export function ChartScrubber({
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
+        tabIndex={0}
         role="slider"
         aria-label={label}
         aria-valuemin={0}

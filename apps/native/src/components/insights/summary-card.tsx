@@ -51,8 +51,8 @@ export function SummaryCard({ insights }: { insights: Insights }) {
         <View accessible className="flex-row items-center gap-4 px-2 pt-1.5">
           <ProgressRing
             fraction={resistedRate}
-            size={84}
-            strokeWidth={9}
+            size={88}
+            strokeWidth={8}
             color={WHITE}
             trackColor={applyOpacity(WHITE, 0.2)}
           >

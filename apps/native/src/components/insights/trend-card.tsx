@@ -20,6 +20,11 @@ import { TrendChart } from "./trend-chart";
 
 const TREND_ICONS = { falling: TradeDownIcon, rising: TradeUpIcon, steady: EqualSignIcon };
 
+function getTitle(bucketDayCount: number): string {
+  if (bucketDayCount === 1) return "Day by day";
+  return bucketDayCount === 7 ? "Week by week" : "Weekly average";
+}
+
 type FigureProps = { value: string; caption: string; dotClassName: string };
 
 function Figure({ value, caption, dotClassName }: FigureProps) {
@@ -80,7 +85,7 @@ export function TrendCard({ insights: { buckets, trend } }: { insights: Insights
 
   return (
     <Card
-      title={isDaily ? "Day by day" : "Week by week"}
+      title={getTitle(bucket.dayCount)}
       accessory={
         <Text variant="small" tone="muted">
           {range}

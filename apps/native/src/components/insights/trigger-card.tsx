@@ -5,6 +5,7 @@ import { TRIGGER_NAMES } from "@/domain/craving";
 import { sumValues } from "@/domain/insights/hours";
 import type { Insights } from "@/domain/insights/summary";
 import { formatPercent } from "@/domain/insights/wording";
+import { pluralize } from "@/domain/wording";
 import { useFormat } from "@/hooks/use-format";
 import { useColorScheme, usePalette } from "@/hooks/use-theme";
 import { TRIGGER_COLORS } from "@/theme/trigger-colors";
@@ -12,6 +13,7 @@ import { TRIGGER_COLORS } from "@/theme/trigger-colors";
 import { Card } from "../ui/card";
 import { Notice } from "../ui/notice";
 import { Text } from "../ui/text";
+import { AxisLabel } from "./axis-label";
 
 const PIE_SIZE = { width: 136, height: 136 };
 
@@ -46,6 +48,7 @@ function TriggerPie({ slices, total }: { slices: Slice[]; total: number }) {
       <Text variant="figure" maxFontSizeMultiplier={1}>
         {formatNumber(total)}
       </Text>
+      <AxisLabel className="-mt-1">{pluralize(total, "craving")}</AxisLabel>
     </View>
   );
 }

@@ -42,8 +42,10 @@ export function listBuckets(period: Period, firstLogAt: number, now: number): Bu
 
   return Array.from({ length: bucketCount }, (_, index) => {
     const newerDayCount = (bucketCount - 1 - index) * dayCount;
+    const start = getDayStart(now, 1 - newerDayCount - dayCount);
     return {
-      start: getDayStart(now, 1 - newerDayCount - dayCount),
+      // A long bucket would otherwise be labelled from months before the first log.
+      start: dayCount > 7 ? Math.max(start, getDayStart(firstLogAt, 0)) : start,
       end: getDayStart(now, 1 - newerDayCount),
       dayCount,
       trackedDayCount: Math.min(dayCount, Math.max(0, trackedDayCount - newerDayCount)),

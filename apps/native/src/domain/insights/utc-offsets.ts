@@ -5,7 +5,7 @@ import type { TimeRange } from "./period";
 const SAMPLE_INTERVAL_MS = 7 * DAY_MS;
 
 /** From `start` until the next span, local time is UTC plus `offsetMs`. */
-export type OffsetSpan = { start: number; offsetMs: number };
+type OffsetSpan = { start: number; offsetMs: number };
 
 function getUtcOffsetMs(instant: number): number {
   return -new Date(instant).getTimezoneOffset() * MINUTE_MS;
