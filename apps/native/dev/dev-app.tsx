@@ -35,6 +35,8 @@ export function createDevServices(
   async function openDatabase() {
     const database = await prepareDatabase(await services.openDatabase());
     applyLaunchOptions(database, options);
+    // The screen benchmark times Home from here.
+    performance.mark("database-open");
     return database;
   }
   return { ...services, openDatabase };

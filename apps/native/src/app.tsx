@@ -6,7 +6,6 @@ import { Raleway_700Bold } from "@expo-google-fonts/raleway/700Bold";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { preventAutoHideAsync } from "expo-splash-screen";
-import { HeroUINativeProvider } from "heroui-native/provider";
 import { useState } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -17,6 +16,7 @@ import { CravingSheetHost } from "@/components/craving/craving-sheet";
 import { AppEffects } from "@/components/shell/app-effects";
 import { DatabaseProvider } from "@/components/shell/database-provider";
 import { FailureScreen } from "@/components/shell/failure-screen";
+import { OverlayProvider } from "@/components/shell/overlay-provider";
 import { ThemeEffects } from "@/components/shell/theme-effects";
 import { FormatProvider } from "@/hooks/use-format";
 import { ServicesContext } from "@/hooks/use-services";
@@ -25,8 +25,6 @@ import type { Services } from "@/services/services";
 
 // The splash screen stays until the theme, the fonts and the database are ready.
 void preventAutoHideAsync();
-
-const HERO_UI_CONFIG = { devInfo: { stylingPrinciples: false } };
 
 function createQueryClient() {
   return new QueryClient({
@@ -66,7 +64,7 @@ export function App({ services }: { services: Services }) {
             <QueryClientProvider client={queryClient}>
               <FormatProvider>
                 <ThemeEffects />
-                <HeroUINativeProvider config={HERO_UI_CONFIG}>
+                <OverlayProvider>
                   <DatabaseProvider>
                     <ErrorBoundary FallbackComponent={RenderFailure}>
                       <AppEffects />
@@ -74,7 +72,7 @@ export function App({ services }: { services: Services }) {
                       <CravingSheetHost />
                     </ErrorBoundary>
                   </DatabaseProvider>
-                </HeroUINativeProvider>
+                </OverlayProvider>
               </FormatProvider>
             </QueryClientProvider>
           </ServicesContext>

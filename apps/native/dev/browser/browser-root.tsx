@@ -31,6 +31,10 @@ const services = createDevServices(location.hostname, takeLaunchOptions(), {
   voice: browserVoice,
 });
 
+// react-native-web draws the thumb of a switch teal when it is on. A phone uses `thumbColor`.
+document.head.appendChild(document.createElement("style")).textContent =
+  "div:has(+ input[role=switch]) { background-color: white !important }";
+
 // Lets the screenshot run show one state in every theme.
 Object.assign(globalThis, { setPreviewTheme: Uniwind.setTheme.bind(Uniwind) });
 

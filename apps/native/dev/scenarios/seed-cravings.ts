@@ -1,10 +1,11 @@
 import type { Trigger } from "@wane/api/triggers";
 import { startOfDay } from "date-fns/startOfDay";
+import { subDays } from "date-fns/subDays";
 
 import type { Database } from "@/db/database";
 import { cravingLogs } from "@/db/schema";
 import type { CravingLog, CravingOutcome } from "@/domain/craving";
-import { DAY_MS, HOUR_MS } from "@/domain/time";
+import { HOUR_MS } from "@/domain/time";
 
 const BATCH_SIZE = 500;
 // Repeats weight a value.
@@ -64,7 +65,7 @@ export function seedCravings(
       id: `${habitId}-craving-${index}`,
       habitId,
       at: Math.round(
-        today - Math.ceil(age * dayCount) * DAY_MS + (pick(HOURS) + random()) * HOUR_MS,
+        subDays(today, Math.ceil(age * dayCount)).getTime() + (pick(HOURS) + random()) * HOUR_MS,
       ),
       intensity: 1 + Math.round(age * 2.4 + random() * 1.6),
       trigger: pick(TRIGGERS),

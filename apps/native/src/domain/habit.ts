@@ -3,7 +3,7 @@ import type { HabitKind } from "@wane/api/habit-kinds";
 export const MAX_LABEL_LENGTH = 30;
 export const MAX_DAILY_AMOUNT = 10_000;
 
-export type HabitCategory = "substance" | "behavioural";
+type HabitCategory = "substance" | "behavioural";
 
 export type Habit = {
   id: string;

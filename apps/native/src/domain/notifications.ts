@@ -5,6 +5,7 @@ import type { Entitlement } from "./entitlement";
 import type { Habit } from "./habit";
 import type { LocalNotification } from "./local-notification";
 import { getMilestoneNotifications } from "./milestone-notifications";
+import { TRIAL_REMINDER_DAYS } from "./products";
 import type { Settings } from "./settings";
 import { getSosEnd, type SosSession } from "./sos";
 import { DAY_MS, MINUTE_MS } from "./time";
@@ -14,7 +15,6 @@ import { parseTimeOfDay, setTimeOfDay } from "./time-of-day";
 const MAX_PENDING_COUNT = 60;
 const PEAK_HOUR_DAY_COUNT = 14;
 export const PEAK_HOUR_LEAD_MINUTES = 15;
-const TRIAL_REMINDER_DAYS = 2;
 
 export type NotificationSources = {
   habits: Habit[];

@@ -14,7 +14,6 @@ export const BREATH_SECONDS = BREATH_STEPS.reduce((total, step) => total + step.
 export const BREATHING_MS = BREATH_COUNT * BREATH_SECONDS * SECOND_MS;
 const WAVE_MS = WAVE_SECONDS * SECOND_MS;
 
-export type BreathStep = (typeof BREATH_STEPS)[number];
 export type SosPhase = "voice" | "breathing" | "wave" | "outcome";
 
 export type SosSession = {

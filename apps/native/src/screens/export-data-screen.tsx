@@ -12,14 +12,13 @@ import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Text } from "@/components/ui/text";
-import { useExportCleanup, useExportData, useRecordCounts } from "@/hooks/use-export-data";
+import { useExportData, useRecordCounts } from "@/hooks/use-export-data";
 import { useHabits } from "@/hooks/use-habits";
 
 export function ExportDataScreen() {
   const habits = useHabits();
   const counts = useRecordCounts();
   const { mutate, isPending, isError } = useExportData();
-  useExportCleanup();
 
   return (
     <Screen

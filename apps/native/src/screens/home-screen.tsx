@@ -1,13 +1,9 @@
-import { Fragment } from "react";
-
-import { CompactStreakCard } from "@/components/habit/compact-streak-card";
-import { LeadStreakCard } from "@/components/habit/lead-streak-card";
 import { WeekCard } from "@/components/habit/week-card";
+import { HabitCards } from "@/components/home/habit-cards";
 import { HomeEmptyState } from "@/components/home/home-empty-state";
 import { HomeHeader } from "@/components/home/home-header";
 import { HomeShortcuts } from "@/components/home/home-shortcuts";
 import { ReminderOffer } from "@/components/reminders/reminder-offer";
-import { HabitWithdrawalWarning } from "@/components/resources/withdrawal-warning";
 import { SosButton } from "@/components/sos/sos-buttons";
 import { Screen } from "@/components/ui/screen";
 import { getActiveHabits } from "@/domain/habit";
@@ -24,14 +20,7 @@ export function HomeScreen() {
     <Screen isTab header={<HomeHeader hasHabit={leadHabit !== undefined} />} footer={<SosButton />}>
       {leadHabit ? (
         <>
-          <LeadStreakCard habit={leadHabit} />
-          <HabitWithdrawalWarning habit={leadHabit} />
-          {otherHabits.map((habit) => (
-            <Fragment key={habit.id}>
-              <CompactStreakCard habit={habit} />
-              <HabitWithdrawalWarning habit={habit} />
-            </Fragment>
-          ))}
+          <HabitCards habits={[leadHabit, ...otherHabits]} />
           {otherHabits.length === 0 && <WeekCard habit={leadHabit} />}
           <HomeShortcuts />
           <ReminderOffer />

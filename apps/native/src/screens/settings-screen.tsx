@@ -1,4 +1,3 @@
-import Coins01Icon from "@hugeicons/core-free-icons/Coins01Icon";
 import DashboardSquare01Icon from "@hugeicons/core-free-icons/DashboardSquare01Icon";
 import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon";
 import Download01Icon from "@hugeicons/core-free-icons/Download01Icon";
@@ -6,6 +5,7 @@ import FingerPrintIcon from "@hugeicons/core-free-icons/FingerPrintIcon";
 import InformationCircleIcon from "@hugeicons/core-free-icons/InformationCircleIcon";
 import Route01Icon from "@hugeicons/core-free-icons/Route01Icon";
 import Upload01Icon from "@hugeicons/core-free-icons/Upload01Icon";
+import Wallet01Icon from "@hugeicons/core-free-icons/Wallet01Icon";
 import { useNavigation } from "@react-navigation/native";
 
 import { PlansBanner } from "@/components/billing/plans-banner";
@@ -34,7 +34,7 @@ export function SettingsScreen() {
       <ListGroup>
         <ListRow
           label="Currency"
-          icon={Coins01Icon}
+          icon={Wallet01Icon}
           value={currency}
           onPress={() => navigate("Currency")}
         />

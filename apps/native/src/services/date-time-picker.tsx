@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { set } from "date-fns/set";
+import { startOfMinute } from "date-fns/startOfMinute";
 import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 
@@ -18,7 +19,7 @@ function IosDateTimePicker({ mode, value, onChange }: DateTimePickerProps) {
       mode={mode}
       display="spinner"
       value={new Date(value)}
-      onValueChange={(_event, date) => onChange(date.getTime())}
+      onValueChange={(_event, date) => onChange(startOfMinute(date).getTime())}
       style={{ alignSelf: "center" }}
     />
   );

@@ -1,5 +1,7 @@
 import { test as base, expect, type Page } from "@playwright/test";
 
+import { matchName } from "../support/control-name";
+
 /** A Sunday evening in the tests' time zone. */
 const START_TIME = "2027-01-10T19:41:00-05:00";
 
@@ -32,13 +34,16 @@ export async function openPreview(page: Page, url: string) {
   await page.getByRole("button").first().waitFor({ timeout: 90_000 });
 }
 
-/** Finds a visible control. A string must be its whole name. */
+/** Finds a visible control.  */
 export function getControl(
   page: Page,
   name: string | RegExp,
   role: Parameters<Page["getByRole"]>[0] = "button",
 ) {
-  return page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
+  return page
+    .getByRole(role, { name: matchName(name) })
+    .filter({ visible: true })
+    .last();
 }
 
 export function getText(page: Page, text: string | RegExp) {

@@ -95,7 +95,7 @@ test("the helplines are reachable while locked", async () => {
   await launchLocked();
   await press("Helplines");
 
-  expect(screen.getByRole("button", { name: "Call Emergency services, 911" })).toBeVisible();
+  expect(screen.getByRole("button", { name: /^Call Emergency services, 911,/ })).toBeVisible();
 });
 
 test("SOS runs while locked and names no habit or plan", async () => {

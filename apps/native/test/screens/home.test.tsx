@@ -16,17 +16,24 @@ import { renderApp } from "../support/render-app";
 
 const getCard = (name) => screen.getByRole("button", { name });
 
+/** The drawn card, which is the parent of its control. */
+function getCardFace(name) {
+  let element = getCard(name).parent;
+  while (element && typeof element.type !== "string") element = element.parent;
+  return element;
+}
+
 test("acceptance check 2: 36 hours at 8.00 a day shows $12.00 saved", async () => {
   await renderApp({ habits: [{ dailySpend: 8, streakHours: 36 }] });
 
-  expect(getCard(/^Smoking, 1 day 12 hours/)).toHaveTextContent(/\$12\.00saved/);
+  expect(getCardFace(/^Smoking, 1 day 12 hours/)).toHaveTextContent(/\$12\.00saved/);
 });
 
 test("the streak ticks every second", async () => {
   await renderApp({ habits: [{ streakHours: 36 }] });
   await advanceTime(SECOND_MS);
 
-  expect(getCard(/^Smoking,/)).toHaveTextContent(/1day12h00m01s/);
+  expect(getCardFace(/^Smoking,/)).toHaveTextContent(/1day12h00m01s/);
 });
 
 test("a compact card shows the streak, money, amount and next milestone", async () => {
@@ -38,7 +45,7 @@ test("a compact card shows the streak, money, amount and next milestone", async 
     ],
   });
 
-  expect(getCard(/^Weed,/)).toHaveTextContent(
+  expect(getCardFace(/^Weed,/)).toHaveTextContent(
     "Weed$15.00saved1d12h00m00s3joints avoidedNext: 2 days",
   );
 });
@@ -144,7 +151,7 @@ describe("a database that fails to open", () => {
   test("still offers the emergency number", async () => {
     await renderApp({ beforeLaunch: failOnce });
 
-    expect(getCard("Call Emergency services, 911")).toBeVisible();
+    expect(getCard(/^Call Emergency services, 911/)).toBeVisible();
   });
 
   test("opens whole on Retry", async () => {

@@ -4,19 +4,23 @@ import { ALCOHOL_WITHDRAWAL_WARNING, CRISIS_RESPONSE } from "@wane/api/plan";
 import { countRemainingRegenerations, findPlan } from "@/db/queries/plans";
 import { plans } from "@/db/schema";
 import { DAY_MS, MINUTE_MS } from "@/domain/time";
-import { usePlanBuildStore } from "@/stores/plan-build-store";
 
 import { SMOKING_PLAN } from "../../dev/scenarios/seed-plan";
 import { CANNED_PLAN, PLAN_CALL_RESULTS } from "../fakes/fake-plan-client";
-import { advanceTime, choose, flushUpdates, press, typeInto } from "../support/actions";
+import {
+  advanceTime,
+  choose,
+  flushUpdates,
+  press,
+  pressDrawerItem,
+  typeInto,
+} from "../support/actions";
 import { setWritesFailing } from "../support/database";
 import { NOW } from "../support/fixtures";
 import { renderApp } from "../support/render-app";
 
 const SAVED_HEADLINE = SMOKING_PLAN.sections[0].items[0];
 const NEW_HEADLINE = CANNED_PLAN.sections[0].items[0];
-
-beforeEach(() => usePlanBuildStore.setState({}, true));
 
 async function openPlan(options = {}) {
   const app = await renderApp({ scenario: "multiple-habits", ...options });
@@ -236,10 +240,7 @@ describe("saved plan", () => {
 
   test("without a habit, the screen offers Add habit", async () => {
     await renderApp({ tier: "premium" });
-    await press("Open menu");
-    // The drawer is revealed by an animation, which does not run under Jest.
-    fireEvent.press(screen.getByLabelText("AI plan", { includeHiddenElements: true }));
-    await flushUpdates();
+    await pressDrawerItem("AI plan");
     await press("Add habit");
 
     expect(screen.getByRole("button", { name: "Start my streak" })).toBeVisible();

@@ -15,7 +15,7 @@ test("acceptance check 12: the withdrawal guidance and the region's helplines sh
 
   expect(screen.getByText(/Get medical help before you stop/)).toBeVisible();
   expect(
-    screen.getByRole("button", { name: "Call 988 Suicide & Crisis Lifeline, 988" }),
+    screen.getByRole("button", { name: /^Call 988 Suicide & Crisis Lifeline, 988,/ }),
   ).toBeVisible();
   expect(screen.getByText(/not medical advice/)).toBeVisible();
 });
@@ -50,7 +50,7 @@ test("another region can be found by search", async () => {
   await typeInto("Search regions", "AUSTRALIA ");
   await choose("Australia");
 
-  expect(screen.getByRole("button", { name: "Call Lifeline, 13 11 14" })).toBeVisible();
+  expect(screen.getByRole("button", { name: /^Call Lifeline, 13 11 14/ })).toBeVisible();
 });
 
 test("an unlisted region gets general advice and no number", async () => {

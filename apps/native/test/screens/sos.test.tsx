@@ -7,6 +7,7 @@ import { cravingLogs } from "@/db/schema";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/domain/time";
 import { navigationRef } from "@/navigation/navigation-ref";
 import { setSosSession, useSosStore } from "@/stores/sos-store";
+import { storage } from "@/stores/storage";
 
 import { advanceTime, choose, flushUpdates, press, spendInBackground } from "../support/actions";
 import { setWritesFailing } from "../support/database";
@@ -53,6 +54,17 @@ test("each breathing step has a haptic pulse", async () => {
 
   expect(screen.getByText("Breathe out")).toBeVisible();
   expect(impactAsync).toHaveBeenCalledTimes(3);
+});
+
+test("SOS starts, with a message, when its session cannot be stored", async () => {
+  await renderApp({ habits: [{}] });
+  jest.spyOn(storage, "set").mockImplementationOnce(() => {
+    throw new Error("Failed to set value");
+  });
+  await press("SOS");
+
+  expect(screen.getByText("Breathe in")).toBeVisible();
+  expect(screen.getByText(/short of space/)).toBeOnTheScreen();
 });
 
 test("the screen is kept awake", async () => {

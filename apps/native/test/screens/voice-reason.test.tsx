@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { VoiceHeading } from "@/components/voice/voice-layout";
 import { getVoiceReason, replaceVoiceReason } from "@/db/queries/voice-reasons";
@@ -10,6 +10,7 @@ import {
   advanceTime,
   flushUpdates,
   press,
+  pressDrawerItem,
   setAppState,
   spendInBackground,
 } from "../support/actions";
@@ -41,10 +42,7 @@ async function launchApp({ hasRecording = false, deviceState = {}, ...options } 
 
 async function openScreen(options = {}) {
   const app = await launchApp(options);
-  await press("Open menu");
-  // The drawer is revealed by an animation, which does not run under Jest.
-  fireEvent.press(screen.getByLabelText("Voice reason", { includeHiddenElements: true }));
-  await flushUpdates();
+  await pressDrawerItem("Voice reason");
   return app;
 }
 

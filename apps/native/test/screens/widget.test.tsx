@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { HOUR_MS } from "@/domain/time";
@@ -10,7 +10,7 @@ import {
   choose,
   openTab,
   press,
-  flushUpdates,
+  setSwitch,
   spendInBackground,
 } from "../support/actions";
 import { renderApp } from "../support/render-app";
@@ -34,11 +34,7 @@ async function openWidgetScreen(options?: AppOptions) {
   return context;
 }
 
-/** By label, because Testing Library does not give Android's switch a role. */
-async function setNameVisible(isOn: boolean) {
-  fireEvent(screen.getByLabelText("Show the habit’s name"), "valueChange", isOn);
-  await flushUpdates();
-}
+const setNameVisible = (isOn) => setSwitch("Show the habit’s name", isOn);
 
 function getPreview(description: string) {
   return screen.getByLabelText(`Widget preview: ${description}`);

@@ -3,6 +3,8 @@ import { AppState, type AppStateStatus } from "react-native";
 
 import { SECOND_MS } from "@/domain/time";
 
+import { matchName } from "./control-name";
+
 const FLUSH_ROUND_COUNT = 6;
 
 type Name = string | RegExp;
@@ -30,7 +32,7 @@ export async function advanceTime(durationMs: number) {
 }
 
 export async function press(name: Name, role: "button" | "radio" | "checkbox" | "link" = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(screen.getByRole(role, { name: matchName(name) }));
   await flushUpdates();
 }
 
@@ -45,6 +47,13 @@ export async function setSwitch(name: Name, isOn: boolean) {
 
 export async function openTab(name: "Home" | "Insights" | "Resources" | "Settings") {
   fireEvent.press(screen.getByLabelText(name));
+  await flushUpdates();
+}
+
+/** The drawer is revealed by an animated prop, which Jest does not apply. */
+export async function pressDrawerItem(label: string) {
+  await press("Open menu");
+  fireEvent.press(screen.getByLabelText(label, { includeHiddenElements: true }));
   await flushUpdates();
 }
 

@@ -22,7 +22,7 @@ export const PERIOD_GUIDANCE: Record<PlanAnswers["peakCravingPeriod"], PeriodGui
   },
   night: {
     formatHeadline: (adjective) =>
-      `Nights are hardest for you, so begin your ${adjective} wind-down before you're tired.`,
+      `Nights are hardest for you, so begin your ${adjective} wind-down before you’re tired.`,
     tactic:
       "If a craving comes at night, then dim the lights and make each breath out long and slow.",
   },
@@ -30,17 +30,17 @@ export const PERIOD_GUIDANCE: Record<PlanAnswers["peakCravingPeriod"], PeriodGui
 
 export const ATTEMPT_GUIDANCE: Record<PlanAnswers["previousAttempts"], string> = {
   none: "This is your first try, so get curious about what sets you off.",
-  one: "You've tried once, so you already know where it gets hard.",
-  two_to_four: "You've tried a few times, and each try showed you something you can use.",
+  one: "You’ve tried once, so you already know where it gets hard.",
+  two_to_four: "You’ve tried a few times, and each try showed you something you can use.",
   five_or_more: "You keep coming back to this, and that persistence is on your side.",
 };
 
 export const DURATION_GUIDANCE: Record<PlanAnswers["longestQuitDuration"], string> = {
   under_day: "Take it an hour at a time, and make one full day your first goal.",
-  days: "You've managed days before, so make one full week your first goal.",
-  weeks: "You've managed weeks before, so aim for a month and keep this plan close.",
-  months: "You've managed months before, so bring back the routines that worked then.",
-  year_or_more: "You've lived a year or more without it, so you know that you can.",
+  days: "You’ve managed days before, so make one full week your first goal.",
+  weeks: "You’ve managed weeks before, so aim for a month and keep this plan close.",
+  months: "You’ve managed months before, so bring back the routines that worked then.",
+  year_or_more: "You’ve lived a year or more without it, so you know that you can.",
 };
 
 export const SUPPORT_GUIDANCE: Record<
@@ -49,11 +49,11 @@ export const SUPPORT_GUIDANCE: Record<
 > = {
   yes: {
     step: "Tell someone you trust about this plan, and how they can help.",
-    fallback: "After a slip, tell someone who's on your side. You don't have to carry it alone.",
+    fallback: "After a slip, tell someone who’s on your side. You don’t have to carry it alone.",
   },
   no: {
     step: "Save a helpline from Resources, or find a support group, before you need one.",
     fallback:
-      "After a slip, talk it over with a helpline or a group. You don't have to carry it alone.",
+      "After a slip, talk it over with a helpline or a group. You don’t have to carry it alone.",
   },
 };

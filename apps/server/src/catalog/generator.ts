@@ -64,7 +64,7 @@ export function composeCatalogContent({ kind, answers }: PlanRequest): PlanConte
     fallback: [
       habit.afterSlip,
       relapseCause
-        ? `Decide now how you'll handle what made it hard last time: ${relapseCause}`
+        ? `Decide now how you’ll handle what made it hard last time: ${relapseCause}`
         : "Name what set the slip off, and choose one thing to change for next time.",
       support.fallback,
       habit.furtherHelp,

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { Path } from "react-native-svg";
 
+import { CRESCENT_PATH } from "@/theme/art-paths";
 import { WHITE } from "@/theme/palettes";
 
 import { Canvas } from "./canvas";
@@ -18,7 +19,7 @@ export function Crescent({ size, glowColor }: { size: number; glowColor?: string
         </View>
       )}
       <Canvas>
-        <Path d="M46 0.2A50 50 0 1 0 99.4 57.8 40.5 40.5 0 0 1 46 0.2Z" fill={WHITE} />
+        <Path d={CRESCENT_PATH} fill={WHITE} />
       </Canvas>
     </View>
   );

@@ -1,5 +1,6 @@
 import { Path } from "react-native-svg";
 
+import { WAVE_PATHS } from "@/theme/art-paths";
 import { WHITE } from "@/theme/palettes";
 
 import { Canvas } from "./canvas";
@@ -8,12 +9,9 @@ import { Canvas } from "./canvas";
 export function Waves({ opacity = 0.06 }: { opacity?: number }) {
   return (
     <Canvas>
-      <Path
-        d="M0 50C14 40 26 54 42 53S72 36 86 39 96 41 100 43V100H0Z"
-        fill={WHITE}
-        opacity={opacity}
-      />
-      <Path d="M0 69C16 62 30 66 46 70S80 76 100 64V100H0Z" fill={WHITE} opacity={opacity} />
+      {WAVE_PATHS.map((path) => (
+        <Path key={path} d={path} fill={WHITE} opacity={opacity} />
+      ))}
     </Canvas>
   );
 }

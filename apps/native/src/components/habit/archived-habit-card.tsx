@@ -21,11 +21,13 @@ export function ArchivedHabitCard({ habit }: { habit: Habit }) {
   const { muted } = usePalette();
   const { restore } = useHabitActions(habit.id);
   const name = getHabitName(habit);
+  const longestText = `Longest streak: ${formatDuration(habit.longestStreakSec * SECOND_MS)}`;
 
   return (
     <Card>
       <Touchable
         label={name}
+        details={[longestText]}
         onPress={() => navigation.navigate("HabitDetail", { habitId: habit.id })}
         className="flex-row items-center gap-3"
       >
@@ -33,7 +35,7 @@ export function ArchivedHabitCard({ habit }: { habit: Habit }) {
         <View className="flex-1">
           <Text variant="strong">{name}</Text>
           <Text variant="small" tone="muted">
-            Longest streak: {formatDuration(habit.longestStreakSec * SECOND_MS)}
+            {longestText}
           </Text>
         </View>
         <Icon icon={ArrowRight01Icon} size={18} color={muted} />

@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import type { PropsWithChildren } from "react";
+import { cn } from "heroui-native/utils";
+import { type PropsWithChildren, useState } from "react";
+import { View } from "react-native";
 
 import type { Habit } from "@/domain/habit";
 import { describeStreak } from "@/domain/streak-summary";
@@ -19,14 +21,21 @@ export function StreakLink({
   const format = useFormat();
   const isReadOnly = useIsReadOnly(habit.id);
   const summary = useClock((now) => describeStreak(habit, format, now));
+  const [isPressed, setIsPressed] = useState(false);
 
+  // The control covers the card and holds no text, so the ticking figures are not part of it.
   return (
-    <Touchable
-      label={isReadOnly ? `${summary} Read-only.` : summary}
-      className={className}
-      onPress={() => navigation.navigate("HabitDetail", { habitId: habit.id })}
-    >
-      {children}
-    </Touchable>
+    <View className={cn(isPressed && "scale-[0.98] opacity-80")}>
+      <View aria-hidden className={className}>
+        {children}
+      </View>
+      <Touchable
+        label={isReadOnly ? `${summary} Read-only.` : summary}
+        className="absolute inset-0"
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
+        onPress={() => navigation.navigate("HabitDetail", { habitId: habit.id })}
+      />
+    </View>
   );
 }

@@ -27,7 +27,8 @@ export function CravingRow({ log }: { log: CravingLog }) {
 
   return (
     <Touchable
-      label={[title, outcome.name, details, log.note].filter(Boolean).join(", ")}
+      label={title}
+      details={[outcome.name, details, log.note]}
       accessibilityHint="Edit or delete this craving"
       className={HISTORY_ROW_CLASS_NAME}
       onPress={() => openCravingSheet({ log })}

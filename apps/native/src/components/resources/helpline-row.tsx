@@ -40,8 +40,8 @@ export function HelplineRow({ helpline }: { helpline: Helpline }) {
   return (
     <View className="py-3">
       <Touchable
-        label={`Call ${name}, ${number}`}
-        accessibilityHint={details}
+        label={`Call ${name}`}
+        details={[number, details]}
         onPress={dial}
         onLongPress={copy}
         className="flex-row items-center gap-3"

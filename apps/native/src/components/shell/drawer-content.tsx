@@ -11,6 +11,7 @@ import { ScrollView, View } from "react-native";
 import { sumClosedMoneySaved } from "@/db/queries/streak-records";
 import { getActiveHabits, getHabitName, type Habit } from "@/domain/habit";
 import { getMoneySaved, getStreakDays } from "@/domain/streak";
+import { useClock } from "@/hooks/use-clock";
 import { useDatabaseQuery } from "@/hooks/use-database";
 import { useFormat } from "@/hooks/use-format";
 import { useHabits, useOpenAddHabit } from "@/hooks/use-habits";
@@ -49,6 +50,28 @@ function DrawerHeader({ habits }: { habits: Habit[] }) {
   );
 }
 
+function DrawerHabitRow({ habit, onPress }: { habit: Habit; onPress: () => void }) {
+  const name = getHabitName(habit);
+  const daysText = useClock((now) => `${getStreakDays(habit, now)} d`);
+
+  return (
+    <Touchable
+      label={name}
+      details={[daysText]}
+      onPress={onPress}
+      className="flex-row items-center gap-3"
+    >
+      <KindTile kind={habit.kind} />
+      <Text variant="strong" className="flex-1">
+        {name}
+      </Text>
+      <Text variant="figureMedium" tone="muted">
+        {daysText}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function DrawerContent({ navigation: drawer }: DrawerContentComponentProps) {
   const navigation = useNavigation();
   const { muted } = usePalette();
@@ -72,22 +95,11 @@ export function DrawerContent({ navigation: drawer }: DrawerContentComponentProp
         <DrawerHeader habits={habits} />
         <Section label="Quitting" className="gap-3">
           {activeHabits.map((habit) => (
-            <Touchable
+            <DrawerHabitRow
               key={habit.id}
-              label={getHabitName(habit)}
+              habit={habit}
               onPress={closeThen(() => navigation.navigate("HabitDetail", { habitId: habit.id }))}
-              className="flex-row items-center gap-3"
-            >
-              <KindTile kind={habit.kind} />
-              <Text variant="strong" className="flex-1">
-                {getHabitName(habit)}
-              </Text>
-              <LiveText
-                variant="figureMedium"
-                tone="muted"
-                getText={(now) => `${getStreakDays(habit, now)} d`}
-              />
-            </Touchable>
+            />
           ))}
           <Touchable
             label="Add habit"

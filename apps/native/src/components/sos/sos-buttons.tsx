@@ -20,7 +20,7 @@ export function SosButton({ habitId }: { habitId?: string }) {
   return (
     <Touchable
       label="SOS"
-      accessibilityHint={HINT}
+      details={[HINT]}
       onPress={() => navigation.navigate("Sos", { habitId })}
       className="min-h-[68px] flex-row items-center gap-3.5 rounded-[34px] bg-sos py-2 pr-5 pl-2.5"
       style={{ boxShadow: `0 10px 18px -8px ${applyOpacity(sos, 0.65)}` }}

@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { usePalette } from "@/hooks/use-theme";
 
 import { Icon } from "../ui/icon";
+import { MEDICAL_NOTICE } from "../ui/notice";
 import { Text } from "../ui/text";
 import { ART_SIZE } from "./art-parts";
 import type { TourCardContent } from "./tour-cards";
@@ -52,7 +53,7 @@ export function TourCard({ card, height }: TourCardProps) {
           <View className="mt-1 flex-row items-center gap-2.5 rounded-[18px] bg-white/10 px-3.5 py-2.5">
             <Icon icon={InformationCircleIcon} color={sosHighlight} />
             <Text variant="small" tone="white" className="flex-1">
-              Wane gives general information. It is not medical advice.
+              {MEDICAL_NOTICE}
             </Text>
           </View>
         )}

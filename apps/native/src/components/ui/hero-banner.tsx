@@ -14,7 +14,7 @@ type HeroBannerProps = { title: string; description: string; onPress: () => void
 /** The crowned banner that leads to Plans. */
 export function HeroBanner({ title, description, onPress }: HeroBannerProps) {
   return (
-    <Touchable label={title} accessibilityHint={description} onPress={onPress}>
+    <Touchable label={title} details={[description]} onPress={onPress}>
       <HeroCard className="flex-row items-center gap-3 px-[18px] py-4">
         <Icon icon={CrownIcon} color={WHITE} size={28} />
         <View className="flex-1">

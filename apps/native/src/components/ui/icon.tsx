@@ -1,4 +1,5 @@
 import { HugeiconsIcon, type IconSvgElement } from "@hugeicons/react-native";
+import { View } from "react-native";
 
 import { usePalette } from "@/hooks/use-theme";
 
@@ -10,13 +11,13 @@ type IconProps = { icon: IconSource; size?: number; color?: string; strokeWidth?
 export function Icon({ icon, size = 22, color, strokeWidth = 1.5 }: IconProps) {
   const { foreground } = usePalette();
   return (
-    <HugeiconsIcon
-      aria-hidden
-      icon={icon}
-      size={size}
-      color={color ?? foreground}
-      strokeWidth={strokeWidth}
-      style={{ position: "relative", flexShrink: 0 }}
-    />
+    <View aria-hidden>
+      <HugeiconsIcon
+        icon={icon}
+        size={size}
+        color={color ?? foreground}
+        strokeWidth={strokeWidth}
+      />
+    </View>
   );
 }

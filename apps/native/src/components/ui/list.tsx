@@ -56,7 +56,7 @@ export function ListRow({
   return (
     <Touchable
       label={row.label}
-      accessibilityHint={value ?? row.description}
+      details={[row.description, value]}
       onPress={onPress}
       className={ROW_CLASS_NAME}
     >
@@ -81,6 +81,7 @@ export function SwitchRow({
     <View className={ROW_CLASS_NAME}>
       <RowContent {...row} />
       <Switch
+        accessible
         aria-label={row.label}
         value={isOn}
         onValueChange={onChange}

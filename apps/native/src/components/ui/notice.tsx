@@ -10,6 +10,8 @@ import { usePalette } from "@/hooks/use-theme";
 import { Icon, type IconSource } from "./icon";
 import { Text } from "./text";
 
+export const MEDICAL_NOTICE = "Wane gives general information. It is not medical advice.";
+
 const TONES = {
   muted: { background: "bg-surface-muted", icon: InformationCircleIcon },
   success: { background: "bg-success-soft", icon: Tick02Icon },
@@ -41,5 +43,5 @@ export function Notice({ tone = "muted", icon, children }: NoticeProps) {
 }
 
 export function MedicalNotice() {
-  return <Notice>Wane gives general information. It is not medical advice.</Notice>;
+  return <Notice>{MEDICAL_NOTICE}</Notice>;
 }

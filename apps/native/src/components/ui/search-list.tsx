@@ -72,6 +72,7 @@ export function SearchList({
         renderItem={({ item }) => (
           <Selectable
             label={item.name}
+            details={[item.code]}
             isSelected={item.code === selectedCode}
             onPress={() => onSelect(item.code)}
             className="mb-2 min-h-14 flex-row items-center gap-3 rounded-[18px] px-4 py-2"

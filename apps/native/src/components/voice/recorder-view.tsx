@@ -103,7 +103,7 @@ export function RecorderView({ onCancel }: { onCancel?: () => void }) {
         message={
           onCancel
             ? "Your current recording stays until the new one is saved."
-            : "You’ll hear this when a craving hits. Wane never uploads it."
+            : "You’ll hear this when a craving hits. It never leaves your phone."
         }
       />
       <HeroCard>
