@@ -106,6 +106,7 @@ const config: ExpoConfig = {
     // Mods run in reverse order, so this must precede expo-notifications.
     "./plugins/with-no-push-entitlement",
     "./plugins/with-no-data-extraction",
+    "./plugins/with-android-shortcuts",
     [
       "expo-splash-screen",
       { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: BRAND_COLOR },

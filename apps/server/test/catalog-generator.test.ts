@@ -100,3 +100,12 @@ describe("typed answers", () => {
     },
   );
 });
+
+test("someone who has never gone a day without alcohol is sent to a doctor, with no day count", () => {
+  const strategy = composeContent({ longestQuitDuration: "under_day" }, "alcohol").strategy.join(
+    " ",
+  );
+
+  expect(strategy).toContain("make seeing a doctor your first goal");
+  expect(strategy).not.toContain("an hour at a time");
+});

@@ -62,8 +62,11 @@ export function getMilestoneNotifications(habits: Habit[], now: number): LocalNo
 
   for (const habit of getActiveHabits(habits)) {
     for (const milestone of getTimeline(habit, now)) {
-      const at = deferToMorning(getMilestoneInstant(habit, milestone));
-      if (at <= now || milestone.offsetHours <= habit.celebratedHours) continue;
+      const reachedAt = getMilestoneInstant(habit, milestone);
+      const at = deferToMorning(reachedAt);
+      // `celebratedHours` can lie ahead of the streak after a wrong clock was corrected.
+      const isCelebrated = reachedAt <= now && milestone.offsetHours <= habit.celebratedHours;
+      if (at <= now || isCelebrated) continue;
 
       const current = milestonesByInstant.get(at);
       if (!current || hasPriority(milestone, current.milestone)) {

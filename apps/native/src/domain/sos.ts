@@ -12,6 +12,7 @@ export const WAVE_PEAK_FRACTION = 0.4;
 
 export const BREATH_SECONDS = BREATH_STEPS.reduce((total, step) => total + step.seconds, 0);
 export const BREATHING_MS = BREATH_COUNT * BREATH_SECONDS * SECOND_MS;
+const STRAY_PRESS_MS = 600;
 const WAVE_MS = WAVE_SECONDS * SECOND_MS;
 
 export type SosPhase = "voice" | "breathing" | "wave" | "outcome";
@@ -41,11 +42,14 @@ export function getSosEnd(session: SosSession): number {
   return session.waveStartsAt + WAVE_MS;
 }
 
+function hasVoice(session: SosSession): boolean {
+  return session.breathingStartsAt > session.startedAt;
+}
+
 export function getSosPhase(session: SosSession, now: number): SosPhase {
   if (now >= getSosEnd(session)) return "outcome";
   if (now >= session.waveStartsAt) return "wave";
-  const hasVoice = session.breathingStartsAt > session.startedAt;
-  return hasVoice && now < session.breathingStartsAt ? "voice" : "breathing";
+  return hasVoice(session) && now < session.breathingStartsAt ? "voice" : "breathing";
 }
 
 export function isSosExpired(session: SosSession, now: number): boolean {
@@ -58,7 +62,10 @@ export function skipVoice(session: SosSession, now: number): SosSession {
   return { ...session, breathingStartsAt: now, waveStartsAt: now + BREATHING_MS };
 }
 
+/** Ignores a press just after the voice reason, whose own Skip button was in the same position. */
 export function skipBreathing(session: SosSession, now: number): SosSession {
+  const sinceStartMs = now - session.breathingStartsAt;
+  if (hasVoice(session) && sinceStartMs >= 0 && sinceStartMs < STRAY_PRESS_MS) return session;
   return getSosPhase(session, now) === "breathing" ? { ...session, waveStartsAt: now } : session;
 }
 

@@ -81,7 +81,7 @@ export function getWidgetContent(snapshot: WidgetSnapshot | null, now: number): 
     streak: getStreakContent(habit, (amount) => moneyFormat.format(amount), now),
     colors,
     habitUrl: `${scheme}://habit/${habit.id}`,
-    sosUrl: `${scheme}://sos`,
+    sosUrl: `${scheme}://sos?habitId=${habit.id}`,
   };
 }
 

@@ -26,15 +26,16 @@ export function useDeleteAllData() {
     throw new Error(message);
   });
 
-  function deleteDatabaseContents() {
+  // The settings hold the app lock, which must outlast the records that it protects.
+  function deleteRecordsAndSettings() {
     write(deleteAllRecords);
+    resetStores();
     purgeDeletedRows(database);
   }
 
   const { mutate, isPending, data } = useBlockingMutation(async () => {
     const failedNames = await runSteps([
-      { name: "your habits and history", run: deleteDatabaseContents },
-      { name: "your settings", run: resetStores },
+      { name: "your settings, habits and history", run: deleteRecordsAndSettings },
       { name: "your voice recording", run: () => voice.deleteAllRecordings() },
       { name: "your reminders", run: () => notifications.clearAll() },
       { name: "the widget’s streak", run: () => widget.clearSnapshot() },

@@ -8,8 +8,9 @@ import type { StackRoutes } from "./routes";
 
 const CONFIG = { screens: { Sos: "sos", HabitDetail: "habit/:habitId" } };
 
-/** React Navigation matches any route by its name, with any params. Only these two are trusted. */
+/** React Navigation matches any route by its name, with any params. Only these are trusted. */
 function parseLinkPath(path: string): LaunchTarget | null {
+  if (path === "log-craving") return { type: "logCraving" };
   const [route] = getStateFromPath(path, CONFIG)?.routes ?? [];
   if (route?.name === "Sos") return parseLaunchTarget({ ...route.params, type: "sos" });
   if (route?.name === "HabitDetail") return parseLaunchTarget({ ...route.params, type: "habit" });

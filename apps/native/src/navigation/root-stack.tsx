@@ -78,7 +78,12 @@ export function RootStack() {
         <Stack.Screen name="Plans" component={PlansScreen} />
       </Stack.Group>
       <Stack.Group screenOptions={{ animation: "fade", animationDuration: 200 }}>
-        <Stack.Screen name="Sos" component={SosScreen} />
+        {/* On iOS 26 a swipe from anywhere goes back, which would end a session by accident. */}
+        <Stack.Screen
+          name="Sos"
+          component={SosScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Celebration" component={CelebrationScreen} />
       </Stack.Group>
     </Stack.Navigator>

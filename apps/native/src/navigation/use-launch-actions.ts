@@ -29,6 +29,11 @@ export function useLaunchActions(isNavigationReady: boolean): void {
       const target = parseLink(url);
       if (target) openTarget(target);
     });
+    // The other launch links name a screen, and are the initial navigation state.
+    void Linking.getInitialURL().then((url) => {
+      const target = parseLink(url ?? "");
+      if (target?.type === "logCraving") openTarget(target);
+    });
     return () => {
       unsubscribeFromTaps();
       unsubscribeFromActions();

@@ -44,10 +44,14 @@ export function CelebrationScreen({ route, navigation }: ScreenProps<"Celebratio
         <Text role="heading" variant="title" tone="white" className="text-center">
           {isLocked ? "Look how far you’ve come" : milestone.title}
         </Text>
-        <Text variant="lead" tone="whiteMuted" className="px-4 pb-16 text-center">
+        <Text variant="lead" tone="whiteMuted" className="px-4 text-center">
           {moneySaved > 0
             ? `${streakText}, and ${formatMoney(moneySaved)} still in your pocket.`
             : `${streakText}.`}
+        </Text>
+        <Text variant="small" tone="whiteMuted" className="px-4 pb-8 text-center">
+          {!isLocked &&
+            [milestone.body, milestone.source && `Source: ${milestone.source}.`].join(" ")}
         </Text>
       </NightContent>
     </NightScreen>

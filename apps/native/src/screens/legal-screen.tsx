@@ -22,8 +22,7 @@ export function LegalScreen({ route }: ScreenProps<"Legal">) {
         {summary}
       </Text>
       {sections.map(({ heading, paragraphs }) => (
-        // Focusable, so that a keyboard can scroll a page that has no controls.
-        <Card key={heading} title={heading} tabIndex={0} className="gap-2">
+        <Card key={heading} title={heading} className="gap-2">
           {paragraphs.map((paragraph) => (
             <Text key={paragraph} tone="muted">
               {paragraph}

@@ -11,6 +11,7 @@ import { getSosPhase } from "@/domain/sos";
 import { useClock } from "@/hooks/use-clock";
 import { useFinishSos } from "@/hooks/use-sos-session";
 import type { ScreenProps } from "@/navigation/routes";
+import { useSosScreenStore } from "@/stores/sos-screen-store";
 import { useSosStore } from "@/stores/sos-store";
 
 const STEP_NUMBERS = { voice: 0, breathing: 1, wave: 2, outcome: 3 };
@@ -23,6 +24,11 @@ export function SosScreen({ route, navigation }: ScreenProps<"Sos">) {
   const [result, setResult] = useState<SosResult | null>(null);
   const finishSos = useFinishSos();
 
+  useEffect(() => {
+    useSosScreenStore.setState({ isOpen: true });
+    return () => useSosScreenStore.setState({ isOpen: false });
+  }, []);
+
   // Close, system Back and the swipe all remove the screen.
   useEffect(
     () => navigation.addListener("beforeRemove", () => finishSos("abandoned")),
@@ -33,7 +39,16 @@ export function SosScreen({ route, navigation }: ScreenProps<"Sos">) {
     if (session && phase)
       return <SessionSteps session={session} phase={phase} onFinish={setResult} />;
     if (result) return <ClosingStep {...result} />;
-    if (habitChoices.length > 0) return <HabitChoiceStep habits={habitChoices} onChoose={start} />;
+    if (habitChoices.length > 0) {
+      return (
+        <HabitChoiceStep
+          overline="You’re in the right place"
+          title="Which craving is it?"
+          habits={habitChoices}
+          onChoose={start}
+        />
+      );
+    }
     return <RestartStep onStart={() => start()} />;
   }
 

@@ -13,21 +13,19 @@ export type QuickActionService = {
   subscribe: (onAction: (target: LaunchTarget) => void) => () => void;
 };
 
-/** Android takes the name of a bundled resource. */
-function getIcon(iosSymbol: string): string {
-  return Platform.OS === "ios" ? `symbol:${iosSymbol}` : "ic_launcher";
-}
-
 const ACTIONS: (Action & { id: LaunchTarget["type"] })[] = [
-  { id: "sos", title: "SOS", icon: getIcon("water.waves") },
-  { id: "logCraving", title: "Log craving", icon: getIcon("square.and.pencil") },
+  { id: "sos", title: "SOS", icon: "symbol:water.waves" },
+  { id: "logCraving", title: "Log craving", icon: "symbol:square.and.pencil" },
 ];
 
 // The library's `initial` keeps its value for the life of the process.
 let isLaunchActionReported = false;
 
 export const deviceQuickActions: QuickActionService = {
-  register: () => setItems(ACTIONS),
+  // Android's are links, from plugins/with-android-shortcuts.js.
+  register: async () => {
+    if (Platform.OS === "ios") await setItems(ACTIONS);
+  },
   subscribe: (onAction) => {
     const handleAction = ({ id }: Action) => onAction(parseLaunchTarget({ type: id }));
 

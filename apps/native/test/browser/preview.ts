@@ -72,3 +72,10 @@ export async function scrollBy(page: Page, distance: number) {
   await page.mouse.move(160, 300);
   await page.mouse.wheel(0, distance);
 }
+
+export async function logCraving(page: Page) {
+  await press(page, "Log craving");
+  await choose(page, "3, Moderate");
+  await choose(page, "Stress");
+  await press(page, "Save");
+}

@@ -14,15 +14,12 @@ function loadService() {
   return { ...require("@/services/quick-actions"), library: require("expo-quick-actions") };
 }
 
-test("the app icon offers SOS and Log craving", async () => {
+test("SOS and Log craving are registered at run time on iOS only", async () => {
   const { deviceQuickActions, library } = loadService();
   await deviceQuickActions.register();
+  const titles = library.setItems.mock.calls.flat(2).map(({ title }) => title);
 
-  const icon = OS === "ios" ? expect.stringMatching(/^symbol:/) : "ic_launcher";
-  expect(library.setItems).toHaveBeenCalledWith([
-    { id: "sos", title: "SOS", icon },
-    { id: "logCraving", title: "Log craving", icon },
-  ]);
+  expect(titles).toEqual(OS === "ios" ? ["SOS", "Log craving"] : []);
 });
 
 test("the action that launched the app is reported to the first subscriber only", () => {

@@ -156,7 +156,7 @@ describe("the Android widget", () => {
   test("a tap opens the habit, and SOS opens SOS", async () => {
     expect(listValues(await drawTree(MEDIUM), "clickActionData")).toEqual([
       { uri: "wane://habit/first" },
-      { uri: "wane://sos" },
+      { uri: "wane://sos?habitId=first" },
     ]);
   });
 

@@ -53,6 +53,12 @@ test("a late end of playback does not restart the breathing", () => {
   expect(skipVoice(createSession(20), afterSeconds(30))).toEqual(createSession(20));
 });
 
+test("a double tap on the voice reason's Skip does not skip the breathing too", () => {
+  const session = skipVoice(createSession(20), afterSeconds(5));
+
+  expect(skipBreathing(session, afterSeconds(5.2))).toEqual(session);
+});
+
 test("skipping the breathing starts a whole wave", () => {
   const session = skipBreathing(createSession(), afterSeconds(5));
 

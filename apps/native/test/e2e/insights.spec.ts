@@ -1,6 +1,14 @@
 import type { Page } from "@playwright/test";
 
-import { expect, getControl, getText, openPreview, openTab, press, test } from "../browser/preview";
+import {
+  expect,
+  getControl,
+  getText,
+  openPreview,
+  logCraving,
+  openTab,
+  test,
+} from "../browser/preview";
 
 const THRESHOLD_MESSAGE = "Log 5 cravings to see patterns";
 
@@ -10,7 +18,7 @@ async function openInsights(page: Page, query: string) {
 }
 
 async function logCraving(page: Page) {
-  await press(page, "Log craving", "Save");
+  await logCraving(page);
   await expect(getControl(page, "Save")).toBeHidden();
 }
 

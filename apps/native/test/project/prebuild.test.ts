@@ -53,6 +53,19 @@ afterAll(project.remove);
 describe("Android", () => {
   const readManifest = () => readFile(`${ANDROID_MAIN}/AndroidManifest.xml`);
 
+  test("the app icon's shortcuts are links to SOS and Log craving", () => {
+    const shortcuts = readFile(`${ANDROID_MAIN}/res/xml/shortcuts.xml`);
+
+    expect(readManifest()).toContain('android:resource="@xml/shortcuts"');
+    expect(listMatches(shortcuts, /android:data="(.+?)"/g)).toEqual([
+      "wane://sos",
+      "wane://log-craving",
+    ]);
+    expect(readFile(`${ANDROID_MAIN}/res/values/strings.xml`)).toContain(
+      '"shortcut_log_craving">Log craving<',
+    );
+  });
+
   test("the app and its libraries ask only for the permissions in use", () => {
     const tags = [readManifest(), ...readLibraryManifests()].flatMap(listPermissionTags);
     const permissions = new Set(tags.map(({ name }) => name));

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { listCravings } from "@/db/queries/cravings";
 import { MINUTE_MS } from "@/domain/time";
 import { useSettingsStore } from "@/stores/settings-store";
 
@@ -12,6 +13,7 @@ import {
   spendInBackground,
   typeInto,
 } from "../support/actions";
+import { NOW } from "../support/fixtures";
 import { renderApp } from "../support/render-app";
 
 const launchLocked = (options = {}) =>
@@ -115,4 +117,50 @@ test("recording a slip from a locked SOS asks to unlock first", async () => {
   await press("Unlock");
 
   expect(screen.getByRole("button", { name: "Record relapse and restart" })).toBeVisible();
+});
+
+test("a locked SOS warns against riding out withdrawal symptoms", async () => {
+  await launchLocked();
+  await press("SOS");
+
+  expect(screen.getByText(/don’t ride it out/)).toBeVisible();
+});
+
+test("SOS on the lock screen above a slip returns to the same session", async () => {
+  await launchLocked();
+  await press("SOS");
+  await advanceTime(4 * MINUTE_MS);
+  await press("I slipped");
+  await press("SOS");
+  await press("Passed");
+  await press("Done");
+  await press("Unlock");
+
+  expect(queryCard()).toBeVisible();
+});
+
+describe("a locked SOS with several habits", () => {
+  async function reachQuestion() {
+    const app = await launchLocked({ scenario: "multiple-habits" });
+    await press("SOS");
+    await advanceTime(4 * MINUTE_MS);
+    return app;
+  }
+
+  test("saves its answer to the habit chosen after unlocking", async () => {
+    const { database } = await reachQuestion();
+    await press("Passed");
+    await press("Gambling");
+
+    expect(listCravings(database, "gambling", 1)).toMatchObject([{ at: NOW, outcome: "resisted" }]);
+  });
+
+  test("keeps the question, and names no habit, when the unlock is refused", async () => {
+    const { services } = await reachQuestion();
+    services.authentication.authenticate.mockResolvedValue(false);
+    await press("I slipped");
+
+    expect(screen.getByText("Your answer is saved once you unlock Wane.")).toBeVisible();
+    expect(screen.queryByText("Gambling")).toBeNull();
+  });
 });

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { listCravings } from "@/db/queries/cravings";
 import { getHabit, listHabits } from "@/db/queries/habits";
+import { findPlan } from "@/db/queries/plans";
 import { getMilestones } from "@/domain/milestones";
 import { DAY_MS } from "@/domain/time";
 
@@ -109,6 +110,16 @@ describe("a craving", () => {
     ]);
   });
 
+  test("without an intensity and a trigger asks for both", async () => {
+    const { database } = await openDetail();
+    await press("Log craving");
+    await press("Save");
+
+    expect(screen.getByText("Pick how strong it was.")).toBeVisible();
+    expect(screen.getByText("Pick one, or Other.")).toBeVisible();
+    expect(listCravings(database, "smoking", 5)).toEqual([]);
+  });
+
   test("in the future is refused", async () => {
     const { database } = await logCraving();
     await pickTime(/^When/, "2027-01-10T23:00");
@@ -175,6 +186,19 @@ describe("the menu", () => {
     await press("Save changes");
 
     expect(getStreak(/^Roll-ups, 5 days, \$100\.00 saved/)).toBeVisible();
+  });
+
+  test("changing the kind warns that it removes the plan, and does", async () => {
+    const { database } = await renderApp({
+      scenario: "multiple-habits",
+      url: "wane://habit/smoking",
+    });
+    await pressMenuItem("Edit");
+    await choose("Vaping");
+    expect(screen.getByText(/removes this habit’s plan/)).toBeVisible();
+
+    await press("Save changes");
+    expect(findPlan(database, "smoking")).toBeNull();
   });
 
   test("archives the habit, which can then be restored", async () => {

@@ -107,6 +107,13 @@ describe("the free limit", () => {
     expect(listHabits(database)).toHaveLength(1);
   });
 
+  test("after a lapse, Log craving names the habit that it will save to", async () => {
+    await renderApp({ scenario: "premium-expired", settings: { leadHabitId: "alcohol" } });
+    await press("Log craving");
+
+    expect(screen.getByRole("radio", { name: "Smoking" })).toBeChecked();
+  });
+
   test("after a lapse, later habits are marked read-only and still tick", async () => {
     await renderApp({ scenario: "premium-expired" });
     await advanceTime(HOUR_MS);

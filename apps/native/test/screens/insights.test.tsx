@@ -31,13 +31,19 @@ async function openNewestCraving(database: Database) {
 
 const getHourChart = () => screen.getByRole("slider", { name: /^Cravings by hour/ });
 
+async function logCraving() {
+  await press("Log craving");
+  await choose("3, Moderate");
+  await choose("Stress");
+  await press("Save");
+}
+
 test("acceptance check 8: the charts appear with the fifth log", async () => {
   await openInsights((database) => insertCravings(database, 4, { trigger: "stress" }));
   expect(screen.getByText(THRESHOLD_MESSAGE)).toBeVisible();
   expect(screen.getByText("4 of 5 logged")).toBeVisible();
 
-  await press("Log craving");
-  await press("Save");
+  await logCraving();
 
   expect(screen.queryByText(THRESHOLD_MESSAGE)).toBeNull();
   expect(getHourChart()).toBeVisible();
@@ -119,8 +125,7 @@ test("a write on another tab is read on the next focus, and not before", async (
   await openTab("Home");
   const readInsights = jest.spyOn(insightsQueries, "readInsights");
 
-  await press("Log craving");
-  await press("Save");
+  await logCraving();
   expect(readInsights).not.toHaveBeenCalled();
 
   await openTab("Insights");

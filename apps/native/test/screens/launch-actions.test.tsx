@@ -7,7 +7,14 @@ import { HOUR_MS, MINUTE_MS } from "@/domain/time";
 import { navigationRef } from "@/navigation/navigation-ref";
 import { useSosStore } from "@/stores/sos-store";
 
-import { advanceTime, flushUpdates, openTab, press, spendInBackground } from "../support/actions";
+import {
+  advanceTime,
+  flushUpdates,
+  openTab,
+  press,
+  typeInto,
+  spendInBackground,
+} from "../support/actions";
 import { renderApp } from "../support/render-app";
 
 const ONE_HABIT = { habits: [{ kind: "smoking" as const, streakHours: 23.5 }] };
@@ -64,6 +71,23 @@ describe("a link at launch", () => {
     expect(listRouteNames()).toEqual(["Main", "Sos"]);
     expect(useSosStore.getState().session).toEqual(session);
   });
+});
+
+test("a launch by the Log craving link opens the craving sheet", async () => {
+  await renderApp({ ...ONE_HABIT, url: "wane://log-craving" });
+
+  expect(screen.getByRole("heading", { name: "Log a craving" })).toBeVisible();
+});
+
+test("a link to SOS puts an open sheet aside, and its note survives", async () => {
+  await renderApp(ONE_HABIT);
+  await press("Log craving");
+  await typeInto("Note", "Deadline");
+  await openLink("wane://sos");
+  expect(screen.queryByLabelText("Note")).toBeNull();
+
+  await press("Close");
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("Deadline");
 });
 
 describe("a link to the running app", () => {

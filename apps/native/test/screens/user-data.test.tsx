@@ -204,6 +204,14 @@ describe("delete all", () => {
     expect(services.dataFiles.deleteCachedFiles).toHaveBeenCalled();
   });
 
+  test("the settings are kept while the records could not be deleted", async () => {
+    const { database } = await openScreen("Delete all data", { settings: { currency: "EUR" } });
+    setWritesFailing(database, true);
+    await confirmDeletion();
+
+    expect(useSettingsStore.getState().currency).toBe("EUR");
+  });
+
   test("trying again after a failure reaches the tour", async () => {
     const { services } = await openScreen("Delete all data");
     services.widget.clearSnapshot.mockRejectedValueOnce(new Error("EBUSY"));

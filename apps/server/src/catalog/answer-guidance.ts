@@ -43,6 +43,10 @@ export const DURATION_GUIDANCE: Record<PlanAnswers["longestQuitDuration"], strin
   year_or_more: "You’ve lived a year or more without it, so you know that you can.",
 };
 
+/** Someone who has not gone a day without alcohol may be dependent, so no day count is set. */
+export const DAILY_DRINKER_GUIDANCE =
+  "You haven’t had a full day without it, so make seeing a doctor your first goal.";
+
 export const SUPPORT_GUIDANCE: Record<
   PlanAnswers["hasSupport"],
   { step: string; fallback: string }

@@ -5,6 +5,7 @@ import { mentionsDosing } from "../dosing";
 import type { GeneratedPlan, PlanContent } from "../plan-generator";
 import {
   ATTEMPT_GUIDANCE,
+  DAILY_DRINKER_GUIDANCE,
   DURATION_GUIDANCE,
   PERIOD_GUIDANCE,
   SUPPORT_GUIDANCE,
@@ -35,6 +36,10 @@ export function composeCatalogContent({ kind, answers }: PlanRequest): PlanConte
   const habit = HABIT_GUIDANCE[kind];
   const period = PERIOD_GUIDANCE[answers.peakCravingPeriod];
   const support = SUPPORT_GUIDANCE[answers.hasSupport];
+  const isDailyDrinker = kind === "alcohol" && answers.longestQuitDuration === "under_day";
+  const firstGoal = isDailyDrinker
+    ? DAILY_DRINKER_GUIDANCE
+    : DURATION_GUIDANCE[answers.longestQuitDuration];
   const triggers = parseTriggers(answers.triggers);
   const reasons = quoteAnswer(answers.reasons);
   const relapseCause = quoteAnswer(answers.lastRelapseCause);
@@ -44,7 +49,7 @@ export function composeCatalogContent({ kind, answers }: PlanRequest): PlanConte
     strategy: [
       period.formatHeadline(habit.adjective),
       habit.strategy,
-      `${ATTEMPT_GUIDANCE[answers.previousAttempts]} ${DURATION_GUIDANCE[answers.longestQuitDuration]}`,
+      `${ATTEMPT_GUIDANCE[answers.previousAttempts]} ${firstGoal}`,
       reasons
         ? `When it gets hard, come back to your own words: ${reasons}`
         : "When it gets hard, come back to why you started.",

@@ -9,11 +9,16 @@ import { Selectable } from "../ui/selectable";
 import { Text } from "../ui/text";
 
 /** Pressing the selected option clears it. */
-type PickerProps<Value> = { value: Value | null; onChange: (value: Value | null) => void };
+type PickerProps<Value> = {
+  value: Value | null;
+  onChange: (value: Value | null) => void;
+  error?: string;
+};
 
-export function IntensityPicker({ value, onChange }: PickerProps<number>) {
+export function IntensityPicker({ value, onChange, error }: PickerProps<number>) {
   return (
     <Section
+      error={error}
       label="How strong?"
       accessory={
         <Text variant="strong" tone="accent">
@@ -40,9 +45,9 @@ export function IntensityPicker({ value, onChange }: PickerProps<number>) {
   );
 }
 
-export function TriggerPicker({ value, onChange }: PickerProps<Trigger>) {
+export function TriggerPicker({ value, onChange, error }: PickerProps<Trigger>) {
   return (
-    <Section label="What set it off?">
+    <Section error={error} label="What set it off?">
       <RadioGroup label="What set it off?">
         {TRIGGERS.map((trigger) => (
           <Chip

@@ -86,10 +86,15 @@ function CravingSheet({ request }: { request: CravingSheetRequest }) {
               />
             )}
             <IntensityPicker
+              error={errors.intensity}
               value={values.intensity}
               onChange={(intensity) => setFields({ intensity })}
             />
-            <TriggerPicker value={values.trigger} onChange={(trigger) => setFields({ trigger })} />
+            <TriggerPicker
+              error={errors.trigger}
+              value={values.trigger}
+              onChange={(trigger) => setFields({ trigger })}
+            />
             <DateTimeField
               label="When?"
               value={values.at}

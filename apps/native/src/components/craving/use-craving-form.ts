@@ -25,6 +25,7 @@ export function useCravingForm({ log, habitId: requestedHabitId }: CravingSheetR
   const { submit, errorMessage } = useSubmit();
   const initialValues: CravingValues = log ?? EMPTY_VALUES;
   const [values, setValues] = useState(initialValues);
+  const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const [timeError, setTimeError] = useState<string>();
 
   const editableHabits = getActiveHabits(habits).filter(
@@ -34,6 +35,9 @@ export function useCravingForm({ log, habitId: requestedHabitId }: CravingSheetR
     requestedHabitId ?? getLeadHabit(editableHabits, leadHabitId)?.id,
   );
   const noteError = validateNote(values.note);
+  // Only a new log needs both. A saved one may come from SOS, where they are optional.
+  const intensityError = !log && values.intensity === null ? "Pick how strong it was." : undefined;
+  const triggerError = !log && values.trigger === null ? "Pick one, or Other." : undefined;
 
   function setTime(at: number | null) {
     setValues({ ...values, at });
@@ -41,7 +45,8 @@ export function useCravingForm({ log, habitId: requestedHabitId }: CravingSheetR
   }
 
   function save(): boolean {
-    if (noteError !== undefined || timeError !== undefined) return false;
+    setHasTriedToSave(true);
+    if (intensityError ?? triggerError ?? timeError ?? noteError) return false;
     return submit((database, context) => {
       const details = { ...values, at: values.at ?? context.now };
       if (log) return editCraving(database, { ...details, id: log.id }, context.now);
@@ -57,9 +62,16 @@ export function useCravingForm({ log, habitId: requestedHabitId }: CravingSheetR
     habitId,
     setHabitId,
     /** Empty when the habit is already decided. */
-    habitChoices: log || requestedHabitId || editableHabits.length < 2 ? [] : editableHabits,
+    habitChoices:
+      log || requestedHabitId || getActiveHabits(habits).length < 2 ? [] : editableHabits,
     hasTypedText: values.note.trim() !== initialValues.note,
-    errors: { time: timeError, note: noteError, write: errorMessage },
+    errors: {
+      intensity: hasTriedToSave ? intensityError : undefined,
+      trigger: hasTriedToSave ? triggerError : undefined,
+      time: timeError,
+      note: noteError,
+      write: errorMessage,
+    },
     save,
     remove: (cravingId: string) => submit((database) => deleteCraving(database, cravingId)),
   };

@@ -2,6 +2,7 @@ import { useStore } from "@tanstack/react-form";
 
 import type { Habit } from "@/domain/habit";
 import { validateLabel } from "@/domain/validation";
+import { usePlan } from "@/hooks/use-plan";
 
 import { WithdrawalWarning } from "../resources/withdrawal-warning";
 import { Button } from "../ui/button";
@@ -17,6 +18,16 @@ import { KIND_REQUIRED_MESSAGE } from "./habit-form-values";
 import { KindPicker } from "./kind-picker";
 import { RateFields } from "./rate-fields";
 import { useHabitForm } from "./use-habit-form";
+
+function PlanRemovalNotice({ habitId }: { habitId: string }) {
+  return (
+    usePlan(habitId) && (
+      <Notice tone="warning">
+        Saving another kind removes this habit’s plan. Your answers are kept.
+      </Notice>
+    )
+  );
+}
 
 /** Edits `habit`, or adds a habit when it is undefined. */
 export function HabitForm({ habit }: { habit?: Habit }) {
@@ -55,6 +66,7 @@ export function HabitForm({ habit }: { habit?: Habit }) {
         {({ state, handleChange }) => (
           <Section error={state.meta.errors[0]}>
             <KindPicker value={state.value} onChange={handleChange} />
+            {habit && state.value !== habit.kind && <PlanRemovalNotice habitId={habit.id} />}
             {state.value === "alcohol" && <WithdrawalWarning />}
           </Section>
         )}

@@ -5,6 +5,7 @@ import { Fragment } from "react";
 import { View } from "react-native";
 
 import { URGENT_TOPICS } from "@/domain/helplines";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { WHITE } from "@/theme/palettes";
 
 import { HelplineList } from "../resources/helpline-list";
@@ -17,6 +18,7 @@ import { Text } from "../ui/text";
 /** Shows the bundled text, which is the same whether the phone or the server flagged the answers. */
 export function CrisisReply() {
   const navigation = useNavigation();
+  useAnnouncement(CRISIS_RESPONSE.sections[0]?.heading);
 
   function openResources() {
     navigation.dispatch(

@@ -9,6 +9,7 @@ import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 
 import { MAX_DAILY_REGENERATIONS, type PlanFailure } from "@/domain/plan";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 import { IconScene } from "../art/night-scene";
 import { Button } from "../ui/button";
@@ -85,6 +86,8 @@ export function PlanFailureState({
   children,
 }: PlanFailureStateProps) {
   const { icon, title, message, canRetry } = FAILURE_CONTENT[failure];
+  useAnnouncement(title);
+
   return (
     <PlanFrame
       footer={

@@ -5,6 +5,7 @@ import { AccessibilityInfo, View } from "react-native";
 
 import type { Habit } from "@/domain/habit";
 import { getQuestionTitle, QUESTIONS, validateAnswer } from "@/domain/plan-questions";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useSuggestedTriggers } from "@/hooks/use-plan";
 import { usePalette } from "@/hooks/use-theme";
 
@@ -81,6 +82,8 @@ export function QuestionStep({
     if (error === undefined) onContinue(answer);
     else setHasAttemptedSubmit(true);
   }
+
+  useAnnouncement(visibleError);
 
   return (
     <FormScreen

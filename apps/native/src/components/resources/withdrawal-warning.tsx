@@ -22,16 +22,24 @@ const AFTER_STOPPING = {
   message: "Alcohol withdrawal can be dangerous. Don’t ride it out: get medical help now.",
 };
 
-type WarningCardProps = typeof BEFORE_STOPPING & { isCompact?: boolean };
+const ANY_HABIT = {
+  title: "Feeling unwell?",
+  message: "If you’re shaking, sweating or sick, don’t ride it out: get medical help now.",
+};
 
-function WarningCard({ title, message, isCompact }: WarningCardProps) {
+type WarningCardProps = typeof BEFORE_STOPPING & {
+  isCompact?: boolean;
+  routeName?: "AlcoholSafety" | "Helplines";
+};
+
+function WarningCard({ title, message, isCompact, routeName = "AlcoholSafety" }: WarningCardProps) {
   const navigation = useNavigation();
   const { warning } = usePalette();
 
   return (
     <Touchable
-      label={`${title} ${message} Know the warning signs`}
-      onPress={() => navigation.navigate("AlcoholSafety")}
+      label={`${title} ${message} ${routeName === "Helplines" ? "Talk to someone" : "Know the warning signs"}`}
+      onPress={() => navigation.navigate(routeName)}
       className={`bg-warning-soft ${isCompact ? "gap-0.5 rounded-[20px] px-4 py-3" : "gap-1.5 rounded-[28px] p-[18px]"}`}
     >
       <View className="flex-row items-center gap-2.5">
@@ -60,4 +68,9 @@ export function WithdrawalWarning() {
 export function HabitWithdrawalWarning({ habit }: { habit: Habit }) {
   const isNeeded = useClock((now) => needsWithdrawalWarning(habit, now));
   return isNeeded && <WarningCard {...AFTER_STOPPING} isCompact />;
+}
+
+/** For SOS behind the lock. Every user gets it, so it does not reveal a habit. */
+export function GeneralSafetyWarning() {
+  return <WarningCard {...ANY_HABIT} isCompact routeName="Helplines" />;
 }

@@ -1,13 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
-
-import { createSosLog, type SosPhase, type SosSession } from "@/domain/sos";
+import type { SosPhase, SosSession } from "@/domain/sos";
 import { useHabit } from "@/hooks/use-habits";
-import { useFinishSos } from "@/hooks/use-sos-session";
-import { playHaptic } from "@/services/haptics";
 import { useIsAppLocked } from "@/stores/app-lock-store";
 
 import { SosPlanTactic } from "../plan/sos-plan-tactic";
-import { HabitWithdrawalWarning } from "../resources/withdrawal-warning";
+import { GeneralSafetyWarning, HabitWithdrawalWarning } from "../resources/withdrawal-warning";
 import { SosVoiceReplay, SosVoiceStep } from "../voice/sos-voice";
 import { BreathingStep } from "./breathing-step";
 import type { SosResult } from "./closing-step";
@@ -22,23 +18,13 @@ type SessionStepsProps = {
 
 /** The screen of the session's current phase. While the app is locked it shows nothing personal. */
 export function SessionSteps({ session, phase, onFinish }: SessionStepsProps) {
-  const navigation = useNavigation();
-  const finishSos = useFinishSos();
   const isLocked = useIsAppLocked();
   const habit = useHabit(isLocked ? null : session.habitId);
-  const warning = habit && <HabitWithdrawalWarning habit={habit} />;
-
-  function answerPassed() {
-    if (!finishSos("resisted")) return;
-    playHaptic("success");
-    onFinish({ hasPassed: true, log: createSosLog(session, "resisted") });
-  }
-
-  function answerSlipped() {
-    if (session.habitId !== null)
-      navigation.navigate("Relapse", { habitId: session.habitId, isFromSos: true });
-    else if (finishSos("slipped")) onFinish({ hasPassed: false, log: null });
-  }
+  const warning = isLocked ? (
+    <GeneralSafetyWarning />
+  ) : (
+    habit && <HabitWithdrawalWarning habit={habit} />
+  );
 
   switch (phase) {
     case "voice":
@@ -54,13 +40,6 @@ export function SessionSteps({ session, phase, onFinish }: SessionStepsProps) {
         </WaveStep>
       );
     case "outcome":
-      return (
-        <OutcomeStep
-          session={session}
-          warning={warning}
-          onPassed={answerPassed}
-          onSlipped={answerSlipped}
-        />
-      );
+      return <OutcomeStep session={session} warning={warning} onFinish={onFinish} />;
   }
 }

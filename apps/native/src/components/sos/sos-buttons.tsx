@@ -21,7 +21,7 @@ export function SosButton({ habitId }: { habitId?: string }) {
     <Touchable
       label="SOS"
       details={[HINT]}
-      onPress={() => navigation.navigate("Sos", { habitId })}
+      onPress={() => navigation.navigate("Sos", { habitId }, { pop: true })}
       className="min-h-[68px] flex-row items-center gap-3.5 rounded-[34px] bg-sos py-2 pr-5 pl-2.5"
       style={{ boxShadow: `0 10px 18px -8px ${applyOpacity(sos, 0.65)}` }}
     >

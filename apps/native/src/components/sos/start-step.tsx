@@ -13,20 +13,21 @@ import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 import { NightMessage } from "./night-message";
 
-export function HabitChoiceStep({
-  habits,
-  onChoose,
-}: {
+type HabitChoiceStepProps = {
+  overline: string;
+  title: string;
   habits: Habit[];
   onChoose: (habitId: string) => void;
-}) {
+};
+
+export function HabitChoiceStep({ overline, title, habits, onChoose }: HabitChoiceStepProps) {
   return (
     <NightContent>
       <Text variant="overline" tone="highlight">
-        You’re in the right place
+        {overline}
       </Text>
       <Text role="heading" variant="display" tone="white" className="pb-4 text-center">
-        Which craving is it?
+        {title}
       </Text>
       <View className="gap-2.5 self-stretch">
         {habits.map((habit) => (

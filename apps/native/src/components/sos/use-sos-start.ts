@@ -14,7 +14,7 @@ export function useSosStart(requestedHabitId: string | undefined) {
 
   const requestedHabit = activeHabits.find(({ id }) => id === requestedHabitId);
   const habit = requestedHabit ?? (activeHabits.length === 1 ? activeHabits[0] : undefined);
-  // The choice would name the habits, so a locked app runs SOS without one.
+  // The choice would name the habits, so a locked app asks at the end.
   const habitChoices = habit || isLocked ? [] : activeHabits;
 
   function start(habitId = habit?.id ?? null) {

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { Dialog } from "heroui-native/dialog";
 import { View } from "react-native";
 
@@ -27,8 +28,10 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }: ConfirmDialogProps) {
-  // A dialog is drawn above everything, the lock screen included.
-  if (useIsAppLocked()) return null;
+  const isLocked = useIsAppLocked();
+  const isFocused = useIsFocused();
+  // A dialog would cover the lock screen, or an SOS that a link opened.
+  if (isLocked || !isFocused) return null;
 
   function confirm() {
     onClose();
@@ -37,7 +40,8 @@ export function ConfirmDialog({
 
   return (
     <Dialog isOpen onOpenChange={onClose}>
-      <Dialog.Portal unstable_accessibilityContainerViewIsModal>
+      {/* VoiceOver cannot reach a dialog in the full-window overlay. */}
+      <Dialog.Portal disableFullWindowOverlay>
         <Dialog.Overlay />
         <Dialog.Content
           aria-label={title}

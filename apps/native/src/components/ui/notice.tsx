@@ -2,9 +2,10 @@ import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import InformationCircleIcon from "@hugeicons/core-free-icons/InformationCircleIcon";
 import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon";
 import { cn } from "heroui-native/utils";
-import type { PropsWithChildren } from "react";
+import { Children, type PropsWithChildren } from "react";
 import { View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { usePalette } from "@/hooks/use-theme";
 
 import { Icon, type IconSource } from "./icon";
@@ -24,6 +25,8 @@ type NoticeProps = PropsWithChildren<{ tone?: keyof typeof TONES; icon?: IconSou
 /** A line or two of text. The danger tone is announced as an alert. */
 export function Notice({ tone = "muted", icon, children }: NoticeProps) {
   const palette = usePalette();
+  const textParts = Children.toArray(children).filter((part) => typeof part === "string");
+  useAnnouncement(tone === "danger" ? textParts.join("") : undefined);
   return (
     <View
       accessible

@@ -55,6 +55,9 @@ export function Screen({
     <ScreenFrame {...frame}>
       <ScrollView
         ref={scrollRef}
+        // Focusable, so that a keyboard can scroll content that has no control.
+        tabIndex={0}
+
         contentContainerStyle={CONTENT_STYLE}
         showsVerticalScrollIndicator={false}
       >

@@ -2,6 +2,8 @@ import { cn } from "heroui-native/utils";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/use-announcement";
+
 import { Text } from "./text";
 
 type SectionProps = PropsWithChildren<{
@@ -13,6 +15,7 @@ type SectionProps = PropsWithChildren<{
 
 /** A tracked label above a field or a group, with its error beneath. */
 export function Section({ label, accessory, error, className, children }: SectionProps) {
+  useAnnouncement(error);
   return (
     <View className={cn("gap-2", className)}>
       {label !== undefined && (

@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 
 import { usePalette } from "@/hooks/use-theme";
 import { useIsAppLocked } from "@/stores/app-lock-store";
+import { useSosScreenStore } from "@/stores/sos-screen-store";
 
 type SheetProps = {
   /** The accessible name. */
@@ -27,6 +28,8 @@ export function Sheet({
 }: SheetProps) {
   const { background } = usePalette();
   const [sheet, setSheet] = useState<ComponentRef<typeof BottomSheet> | null>(null);
+  const isLocked = useIsAppLocked();
+  const isSosOpen = useSosScreenStore(({ isOpen }) => isOpen);
   const scrollRef = useRef<ScrollView>(null);
 
   async function dismiss() {
@@ -34,8 +37,8 @@ export function Sheet({
     onClose();
   }
 
-  // A sheet is drawn above the lock screen. Its owner stays mounted, so nothing typed is lost.
-  if (useIsAppLocked()) return null;
+  // A sheet would cover SOS or the lock screen. Its owner stays mounted, so nothing typed is lost.
+  if (isLocked || isSosOpen) return null;
 
   return (
     <BottomSheet

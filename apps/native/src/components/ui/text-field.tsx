@@ -48,7 +48,7 @@ export function TextField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         className={cn(
-          "min-h-11 min-w-0 px-0 py-3 text-foreground outline-none",
+          "min-h-11 min-w-0 px-0 py-3 text-foreground web:outline-none",
           isFigure ? "font-figure text-[19px]" : "font-medium text-[16px]",
           !props.multiline && "flex-1",
           className,

@@ -7,7 +7,7 @@ import { getStreakHours } from "@/domain/streak";
 import { validateLabel, validateStreakStart } from "@/domain/validation";
 
 import type { Database } from "../database";
-import { habits } from "../schema";
+import { habits, plans } from "../schema";
 import { getLastStreakEnd } from "./streak-records";
 
 /** The circumstances of a write, read at the moment of saving. */
@@ -82,11 +82,13 @@ export function editHabit(
   assertValid(validateStreakStart(input.streakStart, getLastStreakEnd(database, habit.id), now));
 
   const hasNewStart = input.streakStart !== habit.streakStart;
-  patchHabit(
-    database,
-    habit.id,
-    hasNewStart ? { ...input, ...createStreakFields(input.streakStart, now) } : input,
-  );
+  const streakFields = hasNewStart ? createStreakFields(input.streakStart, now) : {};
+  database.transaction((transaction) => {
+    patchHabit(transaction, habit.id, { ...input, ...streakFields });
+    // A plan is written for one kind. Another's could lack a safety warning.
+    if (input.kind !== habit.kind)
+      transaction.delete(plans).where(eq(plans.habitId, habit.id)).run();
+  });
 }
 
 /** Foreign keys cascade to the habit's streaks, cravings and plan. */

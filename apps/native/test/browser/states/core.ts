@@ -141,7 +141,7 @@ export const CORE_STATES: ScreenState[] = [
   {
     name: "sos-helplines",
     url: "/sos?scenario=one-habit",
-    reach: (page) => press(page, "Helplines", /^Call .*988$/),
+    reach: (page) => press(page, "Helplines", /^Call 988/),
   },
   { name: "resources", url: ONE_HABIT, reach: (page) => openTab(page, "Resources") },
   {

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { choose, getControl, openTab, press, scrollBy } from "../preview";
+import { choose, getControl, logCraving, openTab, scrollBy } from "../preview";
 import type { ScreenState } from "../screen-state";
 
 type Step = (page: Page) => Promise<unknown>;
@@ -20,7 +20,7 @@ async function tapEveningBar(page: Page) {
 
 async function logTwoCravings(page: Page) {
   for (const remainingText of ["4 of 5 logged", "By trigger"]) {
-    await press(page, "Log craving", "Save");
+    await logCraving(page);
     await page.getByText(remainingText).waitFor();
     await getControl(page, "Save").waitFor({ state: "hidden" });
   }

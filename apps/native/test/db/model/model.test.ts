@@ -118,10 +118,7 @@ test("notifications are unique, in the future, and announce the next milestone",
     expect(instants.filter((at) => at <= now)).toEqual([]);
     expect(instants.length > 0).toBe(activeHabits.length > 0);
     for (const habit of activeHabits) {
-      const { next } = getMilestoneProgress(
-        habit,
-        Math.max(now, habit.streakStart + habit.celebratedHours * HOUR_MS),
-      );
+      const { next } = getMilestoneProgress(habit, now);
       const reachedAt = habit.streakStart + next.offsetHours * HOUR_MS;
       expect(instants.some((at) => at >= reachedAt && at <= reachedAt + MAX_DEFERRAL_MS)).toBe(
         true,
