@@ -23,7 +23,7 @@ export async function openBrowserDatabase(): Promise<Database> {
   }
 
   function logQuery(query: string) {
-    if (/^\s*(select|with)\b/i.test(query)) return;
+    if (!/^\s*(insert|update|delete|vacuum)\b/i.test(query)) return;
     clearTimeout(saveTimer);
     saveTimer = setTimeout(saveFile);
   }

@@ -13,6 +13,8 @@ export async function prepareDatabase(database: Database): Promise<Database> {
   // `run` would leave a PRAGMA that returns a row unfinished, which blocks COMMIT and VACUUM.
   database.all(sql`PRAGMA journal_mode = WAL`);
   database.all(sql`PRAGMA secure_delete = ON`);
+  // In KiB, used only as needed. A restore of 50,000 logs spills the default 2 MB cache.
+  database.all(sql`PRAGMA cache_size = -32000`);
   // Foreign keys stay off during migration, so a table rebuild cascades no delete.
   database.all(sql`PRAGMA foreign_keys = OFF`);
   await migrate(database as ExpoSQLiteDatabase, migrations);

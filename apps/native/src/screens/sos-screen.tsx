@@ -18,7 +18,7 @@ const STEP_NUMBERS = { voice: 0, breathing: 1, wave: 2, outcome: 3 };
 
 export function SosScreen({ route, navigation }: ScreenProps<"Sos">) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const { habitChoices, start } = useSosStart(route.params?.habitId);
+  const { habitChoices, isStarting, start } = useSosStart(route.params?.habitId);
   const session = useSosStore((state) => state.session);
   const phase = useClock((now) => session && getSosPhase(session, now));
   const [result, setResult] = useState<SosResult | null>(null);
@@ -38,6 +38,7 @@ export function SosScreen({ route, navigation }: ScreenProps<"Sos">) {
   function renderStep() {
     if (session && phase)
       return <SessionSteps session={session} phase={phase} onFinish={setResult} />;
+    if (isStarting) return null;
     if (result) return <ClosingStep {...result} />;
     if (habitChoices.length > 0) {
       return (

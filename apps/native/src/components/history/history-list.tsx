@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import type { PropsWithChildren } from "react";
+import { type PropsWithChildren, useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { useHistoryPage } from "@/hooks/use-history-page";
@@ -19,13 +19,16 @@ const EMPTY_MESSAGES = {
 export function HistoryList({ habitId, children }: PropsWithChildren<{ habitId: string }>) {
   const { tab, rows, latestRelapseId, selectTab, loadMore } = useHistoryPage(habitId);
 
+  // The rows start below the first screen, so they render after it is on display.
+  const areRowsShown = useDeferredValue(true, false);
+
   return (
     <FlashList
-      data={rows}
+      data={areRowsShown ? rows : []}
       extraData={latestRelapseId}
       keyExtractor={(row) => row.id}
       getItemType={() => tab}
-      onEndReached={loadMore}
+      onEndReached={areRowsShown ? loadMore : null}
       showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 20, paddingTop: 4, paddingBottom: 12 }}
@@ -36,7 +39,7 @@ export function HistoryList({ habitId, children }: PropsWithChildren<{ habitId: 
           <CravingRow log={item} />
         )
       }
-      ListEmptyComponent={<Notice>{EMPTY_MESSAGES[tab]}</Notice>}
+      ListEmptyComponent={areRowsShown ? <Notice>{EMPTY_MESSAGES[tab]}</Notice> : null}
       ListHeaderComponent={
         <View className="gap-[18px] pb-3">
           {children}
