@@ -27,7 +27,7 @@ export function WidgetScreen() {
       header={<ScreenHeader title="Widget" />}
       footer={
         !isPremium && (
-          <Button label="See plans" icon={CrownIcon} onPress={() => requirePremium("widget")} />
+          <Button label="See Premium" icon={CrownIcon} onPress={() => requirePremium("widget")} />
         )
       }
     >

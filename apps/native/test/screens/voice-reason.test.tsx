@@ -294,7 +294,7 @@ describe("a saved recording", () => {
 describe("without premium", () => {
   test("the locked state leads to Plans", async () => {
     await openScreen({ tier: "free" });
-    await press("See Premium plans");
+    await press("See Premium");
 
     expect(screen.getByRole("radio", { name: /^Yearly/ })).toBeVisible();
   });

@@ -108,7 +108,7 @@ describe("the Widget screen", () => {
     expect(getPreview("2 days, $16 saved")).toBeOnTheScreen();
     expect(getContent().state).toBe("premiumNeeded");
 
-    await press("See plans");
+    await press("See Premium");
     expect(screen.getByRole("radio", { name: /Yearly/ })).toBeOnTheScreen();
   });
 

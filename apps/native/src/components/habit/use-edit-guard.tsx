@@ -16,7 +16,7 @@ export function useEditGuard(habitId: string) {
     <ConfirmDialog
       title="This habit is read-only"
       message="Without Premium, only your first habit can be changed. This streak keeps counting, SOS still works, and nothing is deleted."
-      confirmLabel="See plans"
+      confirmLabel="See Premium"
       cancelLabel="Not now"
       onConfirm={() => requirePremium("habits", blocked.action)}
       onClose={() => setBlocked(null)}

@@ -23,11 +23,7 @@ export function LockedView({ voiceReason }: { voiceReason: VoiceReason | null })
     <VoiceLayout
       footer={
         <>
-          <Button
-            label="See Premium plans"
-            icon={CrownIcon}
-            onPress={() => requirePremium("voice")}
-          />
+          <Button label="See Premium" icon={CrownIcon} onPress={() => requirePremium("voice")} />
           {voiceReason && (
             <Button
               label="Delete"

@@ -19,6 +19,15 @@ async function openSettingsRow(page: Page, name: string) {
   await press(page, name);
 }
 
+async function lockApp(page: Page) {
+  page.once("dialog", (dialog) => dialog.accept());
+  await openSettingsRow(page, "App lock");
+  await getControl(page, "Lock Wane", "switch").click();
+  await page.getByRole("switch", { checked: true }).waitFor();
+  await page.reload();
+  await getControl(page, "Unlock").waitFor();
+}
+
 export const CORE_STATES: ScreenState[] = [
   { name: "home-empty", url: EMPTY },
   { name: "home-one-habit", url: ONE_HABIT },
@@ -166,16 +175,24 @@ export const CORE_STATES: ScreenState[] = [
   { name: "settings", url: ONE_HABIT, reach: (page) => openTab(page, "Settings") },
   { name: "settings-currency", url: ONE_HABIT, reach: (page) => openSettingsRow(page, "Currency") },
   { name: "app-lock", url: ONE_HABIT, reach: (page) => openSettingsRow(page, "App lock") },
+  { name: "app-lock-locked", url: ONE_HABIT, reach: lockApp },
   {
-    name: "app-lock-locked",
-    url: ONE_HABIT,
+    name: "app-lock-sos",
+    url: "/?scenario=multiple-habits",
     reach: async (page) => {
-      page.once("dialog", (dialog) => dialog.accept());
-      await openSettingsRow(page, "App lock");
-      await getControl(page, "Lock Wane", "switch").click();
-      await page.getByRole("switch", { checked: true }).waitFor();
+      await lockApp(page);
+      await finishWave(page);
+    },
+  },
+  {
+    name: "database-error",
+    url: EMPTY,
+    reach: async (page) => {
+      await page.evaluate(async () =>
+        (await caches.open("wane")).put("/wane.db", new Response("Not a database")),
+      );
       await page.reload();
-      await getControl(page, "Unlock").waitFor();
+      await getControl(page, "Retry").waitFor();
     },
   },
 ];
