@@ -1,5 +1,8 @@
 import { Uniwind } from "uniwind";
 
+import type { ThemeName } from "@/domain/settings";
+import { getColorScheme } from "@/theme/palettes";
+
 import { createDevServices, DevApp, type LaunchOptions } from "../dev-app";
 import { DEV_TIERS } from "../scenarios/entitlements";
 import { SCENARIO_NAMES } from "../scenarios/scenarios";
@@ -36,7 +39,11 @@ document.head.appendChild(document.createElement("style")).textContent =
   "div:has(+ input[role=switch]) { background-color: white !important }";
 
 // Lets the screenshot run show one state in every theme.
-Object.assign(globalThis, { setPreviewTheme: Uniwind.setTheme.bind(Uniwind) });
+function setPreviewTheme(theme: ThemeName): void {
+  Uniwind.setTheme(theme);
+  browserSystem.setColorScheme(getColorScheme(theme));
+}
+Object.assign(globalThis, { setPreviewTheme });
 
 export default function BrowserRoot() {
   return <DevApp services={services} />;

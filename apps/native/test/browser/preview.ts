@@ -78,4 +78,5 @@ export async function logCraving(page: Page) {
   await choose(page, "3, Moderate");
   await choose(page, "Stress");
   await press(page, "Save");
+  await getControl(page, "Save").waitFor({ state: "hidden" });
 }

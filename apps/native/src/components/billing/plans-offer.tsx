@@ -7,6 +7,7 @@ import { View } from "react-native";
 import type { ProductId } from "@/domain/entitlement";
 import { formatPurchaseLabel, formatRenewalTerms, PRODUCT_IDS } from "@/domain/products";
 import { useProducts } from "@/hooks/use-billing";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { usePalette } from "@/hooks/use-theme";
 import { getBillingErrorCode } from "@/services/billing";
 
@@ -74,14 +75,17 @@ export function PlansOffer({
 }: PlansOfferProps) {
   const { data: products = [], error, isLoading, refetch } = useProducts();
   const [selectedId, setSelectedId] = useState<ProductId>("yearly");
+  // On a short screen the prices come first, so that they show without scrolling.
+  const isCompact = useIsCompact();
   const product = products.find(({ id }) => id === selectedId) ?? products[0];
 
   if (isLoading) {
     const footer = <Button isBusy label="Getting prices" variant="secondary" onPress={() => {}} />;
     return (
       <PlansLayout headline={headline} notice={notice} footer={footer}>
-        <BenefitGrid />
+        {!isCompact && <BenefitGrid />}
         <ProductPlaceholders />
+        {isCompact && <BenefitGrid />}
         <FreeTierNote />
       </PlansLayout>
     );
@@ -114,7 +118,7 @@ export function PlansOffer({
   );
   return (
     <PlansLayout headline={headline} notice={notice} footer={footer}>
-      <BenefitGrid />
+      {!isCompact && <BenefitGrid />}
       <ProductPicker
         products={products}
         selectedId={product.id}
@@ -122,6 +126,7 @@ export function PlansOffer({
         onSelect={setSelectedId}
       />
       <BillingSchedule product={product} />
+      {isCompact && <BenefitGrid />}
       <FreeTierNote />
     </PlansLayout>
   );

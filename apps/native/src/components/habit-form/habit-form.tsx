@@ -35,7 +35,7 @@ export function HabitForm({ habit }: { habit?: Habit }) {
   const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
   // The field with the error may be scrolled out of view.
   const isRefused = useStore(form.store, (state) => state.submissionAttempts > 0 && !state.isValid);
-  const footerMessage = isRefused ? "Not saved yet. Check the message in red above." : errorMessage;
+  const footerMessage = isRefused ? "Not saved yet. Check the field marked in red." : errorMessage;
 
   return (
     <FormScreen

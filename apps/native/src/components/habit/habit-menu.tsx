@@ -15,7 +15,7 @@ import { updateSettings } from "@/stores/settings-store";
 import { ConfirmDialog } from "../ui/confirm-dialog";
 import { IconButton } from "../ui/icon-button";
 import { ListGroup, ListRow } from "../ui/list";
-import { Sheet } from "../ui/sheet";
+import { Sheet, useSheet } from "../ui/sheet";
 import { Text } from "../ui/text";
 import { useEditGuard } from "./use-edit-guard";
 
@@ -25,6 +25,7 @@ export function HabitMenu({ habit }: { habit: Habit }) {
   const { archive, remove } = useHabitActions(habit.id);
   const { guardEdit, readOnlyDialog } = useEditGuard(habit.id);
   const [isOpen, setIsOpen] = useState(false);
+  const sheet = useSheet(() => setIsOpen(false));
   const [question, setQuestion] = useState<"archive" | "delete" | null>(null);
   const isLead = useLeadHabit()?.id === habit.id;
   const isActive = habit.status === "active";
@@ -41,43 +42,39 @@ export function HabitMenu({ habit }: { habit: Habit }) {
     <>
       <IconButton label="More actions" icon={MoreHorizontalIcon} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet label="More actions" onClose={() => setIsOpen(false)}>
-          {(dismiss) => (
-            <>
-              <Text role="heading" variant="subtitle">
-                {name}
-              </Text>
-              <ListGroup>
-                {isActive && (
-                  <ListRow
-                    label="Edit"
-                    icon={PencilEdit02Icon}
-                    onPress={() => dismiss().then(edit)}
-                  />
-                )}
-                {isActive && !isLead && (
-                  <ListRow
-                    label="Show first on Home"
-                    icon={StarIcon}
-                    onPress={() => dismiss().then(showFirst)}
-                  />
-                )}
-                {isActive && (
-                  <ListRow
-                    label="Archive"
-                    icon={Archive02Icon}
-                    onPress={() => dismiss().then(() => setQuestion("archive"))}
-                  />
-                )}
-                <ListRow
-                  label="Delete"
-                  icon={Delete02Icon}
-                  isDanger
-                  onPress={() => dismiss().then(() => setQuestion("delete"))}
-                />
-              </ListGroup>
-            </>
-          )}
+        <Sheet controller={sheet} label="More actions">
+          <Text role="heading" variant="subtitle">
+            {name}
+          </Text>
+          <ListGroup>
+            {isActive && (
+              <ListRow
+                label="Edit"
+                icon={PencilEdit02Icon}
+                onPress={() => sheet.dismiss().then(edit)}
+              />
+            )}
+            {isActive && !isLead && (
+              <ListRow
+                label="Show first on Home"
+                icon={StarIcon}
+                onPress={() => sheet.dismiss().then(showFirst)}
+              />
+            )}
+            {isActive && (
+              <ListRow
+                label="Archive"
+                icon={Archive02Icon}
+                onPress={() => sheet.dismiss().then(() => setQuestion("archive"))}
+              />
+            )}
+            <ListRow
+              label="Delete"
+              icon={Delete02Icon}
+              isDanger
+              onPress={() => sheet.dismiss().then(() => setQuestion("delete"))}
+            />
+          </ListGroup>
         </Sheet>
       )}
       {question === "archive" && (

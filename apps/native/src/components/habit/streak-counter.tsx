@@ -38,7 +38,12 @@ export function StreakCounter({
     <View className="flex-row flex-wrap gap-x-2">
       {units.map((unit) => (
         <View key={unit} className="flex-row items-baseline gap-0.5">
-          <LiveText variant={variant} tone={tone} getText={(now) => formatUnit(unit, now)} />
+          <LiveText
+            maxFontSizeMultiplier={1.4}
+            variant={variant}
+            tone={tone}
+            getText={(now) => formatUnit(unit, now)}
+          />
           <Text variant="small" tone={unitTone} maxFontSizeMultiplier={1.4}>
             {unit.charAt(0)}
           </Text>

@@ -2,6 +2,7 @@ import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
 import { useNavigation } from "@react-navigation/native";
 
 import { useOpenAddHabit } from "@/hooks/use-habits";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { usePalette } from "@/hooks/use-theme";
 
 import { Crescent } from "../art/crescent";
@@ -12,13 +13,14 @@ import { EmptyState } from "../ui/empty-state";
 export function HomeEmptyState({ hasArchivedHabit }: { hasArchivedHabit: boolean }) {
   const navigation = useNavigation();
   const openAddHabit = useOpenAddHabit();
+  const isCompact = useIsCompact();
   const { sosHighlight } = usePalette();
 
   return (
     <EmptyState
       illustration={
         <NightScene height={250}>
-          <Crescent size={100} glowColor={sosHighlight} />
+          <Crescent size={isCompact ? 64 : 100} glowColor={sosHighlight} />
         </NightScene>
       }
       title="Every streak starts with one minute."

@@ -1,9 +1,11 @@
+import { cn } from "heroui-native/utils";
 import { View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 import { Line } from "react-native-svg";
 
 import type { Milestone } from "@/domain/milestones";
 import { pluralize } from "@/domain/wording";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { usePalette } from "@/hooks/use-theme";
 import { PALETTES, WHITE } from "@/theme/palettes";
 
@@ -16,11 +18,17 @@ const SPARK_COUNT = 16;
 
 export function MilestoneMedal({ span }: Pick<Milestone, "span">) {
   const { sosHighlight, sosGradientEnd } = usePalette();
+  const isCompact = useIsCompact();
   const sparkColors = [WHITE, sosHighlight, PALETTES.dark.warning];
 
   return (
     <Animated.View entering={ZoomIn.duration(350)}>
-      <View className="size-[300px] items-center justify-center">
+      <View
+        className={cn(
+          "size-[300px] items-center justify-center",
+          isCompact && "-my-14 scale-[0.62]",
+        )}
+      >
         <Glow color={sosHighlight} />
         <Canvas>
           {Array.from({ length: SPARK_COUNT }, (_, index) => (

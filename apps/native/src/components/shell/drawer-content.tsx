@@ -62,12 +62,14 @@ function DrawerHabitRow({ habit, onPress }: { habit: Habit; onPress: () => void 
       className="flex-row items-center gap-3"
     >
       <KindTile kind={habit.kind} />
-      <Text variant="strong" className="flex-1">
-        {name}
-      </Text>
-      <Text variant="figureMedium" tone="muted">
-        {daysText}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="strong" className="shrink">
+          {name}
+        </Text>
+        <Text variant="figureMedium" tone="muted">
+          {daysText}
+        </Text>
+      </View>
     </Touchable>
   );
 }

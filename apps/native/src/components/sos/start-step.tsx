@@ -23,7 +23,7 @@ type HabitChoiceStepProps = {
 export function HabitChoiceStep({ overline, title, habits, onChoose }: HabitChoiceStepProps) {
   return (
     <NightContent>
-      <Text variant="overline" tone="highlight">
+      <Text variant="overline" tone="highlight" className="text-center">
         {overline}
       </Text>
       <Text role="heading" variant="display" tone="white" className="pb-4 text-center">

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Defs, LinearGradient, Path, Stop } from "react-native-svg";
 
 import { getSosEnd, type SosSession, WAVE_PEAK_FRACTION } from "@/domain/sos";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { usePalette } from "@/hooks/use-theme";
 import { WHITE } from "@/theme/palettes";
 
@@ -27,7 +28,7 @@ function getCurveY(fraction: number, height: number): number {
 export function WaveCurve({ session }: { session: SosSession }) {
   const { sosHighlight } = usePalette();
   const { width, height: windowHeight } = useWindowDimensions();
-  const height = Math.round(windowHeight * 0.32);
+  const height = Math.round(windowHeight * (useIsCompact() ? 0.17 : 0.32));
   const fillId = useId();
   const progress = useTimedProgress(session.waveStartsAt, getSosEnd(session));
 

@@ -24,7 +24,7 @@ function WavePrompt({ session }: { session: SosSession }) {
 /** `children` are the cards beneath the wave. */
 export function WaveStep({ session, children }: PropsWithChildren<{ session: SosSession }>) {
   return (
-    <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="grow">
+    <ScrollView contentContainerClassName="grow">
       <View className="grow items-center justify-center gap-1 px-8 pt-4">
         <LiveText
           variant="overline"

@@ -1,5 +1,8 @@
+import { cn } from "heroui-native/utils";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
+
+import { useIsCompact } from "@/hooks/use-is-compact";
 
 import { Text } from "./text";
 
@@ -11,9 +14,13 @@ type EmptyStateProps = PropsWithChildren<{
 
 /** Also for locked and error states. `children` are its buttons. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+  const isCompact = useIsCompact();
   return (
     <View className="grow justify-center gap-2.5 py-2">
-      {illustration}
+      {/* Where room is short, the illustration is cropped to its subject. */}
+      <View className={cn(isCompact && "h-[104px] justify-center overflow-hidden rounded-[32px]")}>
+        <View className={cn(isCompact && "pt-6")}>{illustration}</View>
+      </View>
       <Text role="heading" variant="title" className="px-4 pt-4 text-center">
         {title}
       </Text>

@@ -39,7 +39,7 @@ export function NightContent({ footer, children }: PropsWithChildren<{ footer?: 
   return (
     <>
       <ScrollView
-        showsVerticalScrollIndicator={false}
+        tabIndex={0}
         contentContainerClassName="grow items-center justify-center gap-3 px-5 py-3"
       >
         {children}

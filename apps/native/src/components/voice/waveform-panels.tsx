@@ -1,17 +1,15 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { SECOND_MS } from "@/domain/time";
 import { MAX_RECORDING_SECONDS, type VoiceReason, WAVEFORM_BAR_COUNT } from "@/domain/voice-reason";
 import { formatTimer } from "@/domain/wording";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import type { PositionStore } from "@/hooks/use-voice-playback";
 import type { MeterStore } from "@/hooks/use-voice-recorder";
 
 import { Text } from "../ui/text";
 import { Waveform } from "./waveform";
-
-// Below this, the full-size card would push the timer out of view.
-const COMPACT_WINDOW_HEIGHT = 720;
 
 type WaveformPanelProps = {
   levels: number[];
@@ -22,7 +20,7 @@ type WaveformPanelProps = {
 
 /** The content of a `HeroCard`. */
 export function WaveformPanel({ elapsedSeconds, totalSeconds, ...waveform }: WaveformPanelProps) {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompact();
   return (
     <View className={isCompact ? "-my-2" : "gap-3 py-1"}>
       <Waveform className={isCompact ? "h-16" : "h-[124px]"} {...waveform} />

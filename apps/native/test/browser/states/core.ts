@@ -115,6 +115,9 @@ export const CORE_STATES: ScreenState[] = [
     url: ONE_HABIT,
     reach: async (page) => {
       await press(page, "Log craving");
+      // A click while the sheet is still rising would scroll its container.
+
+      await page.waitForTimeout(600);
       await choose(page, "4, Strong");
       await choose(page, "Stress");
     },

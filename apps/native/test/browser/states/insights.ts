@@ -22,7 +22,6 @@ async function logTwoCravings(page: Page) {
   for (const remainingText of ["4 of 5 logged", "By trigger"]) {
     await logCraving(page);
     await page.getByText(remainingText).waitFor();
-    await getControl(page, "Save").waitFor({ state: "hidden" });
   }
 }
 
