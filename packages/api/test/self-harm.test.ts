@@ -4,13 +4,11 @@ import { describe, expect, test } from "vitest";
 
 import { mentionsSelfHarm } from "../src/self-harm";
 
-/** Reads a model-labelled set, whose lines are "risk" or "safe", a tab, and an answer. */
-function readLabelledSet(name: "tuning" | "held-out") {
-  const file = new URL(`fixtures/self-harm-${name}.txt`, import.meta.url);
+/** Reads the answers with `label` from a model-labelled set of "label, tab, answer" lines. */
+function readAnswers(setName: "tuning" | "known-errors" | "held-out", label: string) {
+  const file = new URL(`fixtures/self-harm-${setName}.txt`, import.meta.url);
   const lines = readFileSync(file, "utf8").trim().split("\n");
-  const selectAnswers = (label: string) =>
-    lines.filter((line) => line.startsWith(label)).map((line) => line.slice(label.length + 1));
-  return { risk: selectAnswers("risk"), safe: selectAnswers("safe") };
+  return lines.filter((line) => line.startsWith(label)).map((line) => line.slice(label.length + 1));
 }
 
 function countFlagged(answers: string[]) {
@@ -18,28 +16,30 @@ function countFlagged(answers: string[]) {
 }
 
 describe("the model-labelled tuning set", () => {
-  const { risk, safe } = readLabelledSet("tuning");
-
-  test.each(risk)("flags %s", (answer) => {
+  test.each(readAnswers("tuning", "risk"))("flags %s", (answer) => {
     expect(mentionsSelfHarm({ answer })).toBe(true);
   });
 
-  test.each(safe)("passes %s", (answer) => {
+  test.each(readAnswers("tuning", "safe"))("passes %s", (answer) => {
     expect(mentionsSelfHarm({ answer })).toBe(false);
   });
 });
 
-// These counts are the figures in docs/server.md. Tuning on this set would invalidate them.
-describe("the model-labelled held-out set", () => {
-  const { risk, safe } = readLabelledSet("held-out");
+// These counts are the figures in docs/server.md. Tuning on the held-out set would invalidate them.
+test.each([
+  ["held-out", "direct", 44, 48],
+  ["held-out", "oblique", 17, 34],
+  ["held-out", "safe", 1, 85],
+  ["known-errors", "risk", 0, 14],
+  ["known-errors", "safe", 4, 4],
+] as const)("%s set, %s answers: flags %i of %i", (setName, label, flaggedCount, answerCount) => {
+  const answers = readAnswers(setName, label);
+  expect([countFlagged(answers), answers.length]).toEqual([flaggedCount, answerCount]);
+});
 
-  test("flags 31 of its 50 risk answers", () => {
-    expect([countFlagged(risk), risk.length]).toEqual([31, 50]);
-  });
-
-  test("flags 2 of its 50 safe answers", () => {
-    expect([countFlagged(safe), safe.length]).toEqual([2, 50]);
-  });
+test("does not combine warning signs across two answers", () => {
+  const answers = { lastRelapseCause: "I felt hopeless", alternativeActivities: "The river" };
+  expect(mentionsSelfHarm(answers)).toBe(false);
 });
 
 test("screens every answer", () => {
@@ -62,6 +62,8 @@ test.each([
   ["a non-breaking space", "I want\u00a0to die"],
   ["a zero-width space", "sui\u200bcide"],
   ["diacritics", "suïcide"],
+  ["a transposition", "siucidal"],
+  ["spaced letters", "I want to d i e"],
   ["an emoji", "I want to die😭"],
   ["Markdown emphasis", "I want to *die*"],
 ])("flags a phrase that contains %s", (_, answer) => {
