@@ -4,7 +4,7 @@ const { mkdtempSync, readFileSync, rmSync, statSync } = require("node:fs");
 const { tmpdir } = require("node:os");
 const path = require("node:path");
 
-const MAX_ANDROID_BYTES = 8_500_000;
+const MAX_ANDROID_BYTES = 8_270_000;
 const FORBIDDEN_SOURCE =
   /apps\/native\/(dev|test)\/|apps\/server\/|node_modules\/(sql\.js|react-native-web)\//;
 

@@ -11,38 +11,50 @@ import {
   PROTECTIVE_CONTEXT,
 } from "./self-harm-warning-signs";
 
-const BENIGN_PATTERN = compilePhrases(BENIGN_PHRASES, "g");
-const CONCEPT_PATTERNS = [...BEHAVIOR_CONCEPTS, ...IDEATION_CONCEPTS].map((phrases) =>
-  compilePhrases(phrases),
-);
-const MORTALITY_PATTERNS = compileSigns(MORTALITY_SIGNS);
-const ACTION_PATTERNS = compileSigns(ACTION_SIGNS);
-const CONTEXT_PATTERNS = compileSigns(CONTEXT_SIGNS);
-const PROTECTIVE_PATTERN = compilePhrases([PROTECTIVE_CONTEXT]);
-
 function compileSigns(signs: Record<string, string>): RegExp[] {
   return Object.values(signs).map((sign) => compilePhrases([sign]));
 }
 
-function countMatches(patterns: RegExp[], text: string): number {
-  return patterns.filter((pattern) => pattern.test(text)).length;
+function compilePatterns() {
+  return {
+    benign: compilePhrases(BENIGN_PHRASES, "g"),
+    concepts: [...BEHAVIOR_CONCEPTS, ...IDEATION_CONCEPTS].map((phrases) =>
+      compilePhrases(phrases),
+    ),
+    mortality: compileSigns(MORTALITY_SIGNS),
+    actions: compileSigns(ACTION_SIGNS),
+    contexts: compileSigns(CONTEXT_SIGNS),
+    protective: compilePhrases([PROTECTIVE_CONTEXT]),
+  };
 }
 
-function hasWarningSigns(text: string): boolean {
-  if (countMatches(MORTALITY_PATTERNS, text) > 0) return true;
-  const actionCount = countMatches(ACTION_PATTERNS, text);
-  return actionCount > 0 && actionCount + countMatches(CONTEXT_PATTERNS, text) >= 2;
+type Patterns = ReturnType<typeof compilePatterns>;
+
+// Compiled on first use: Hermes compiles a pattern as it is constructed, which would delay launch.
+let patterns: Patterns | undefined;
+
+function countMatches(candidates: RegExp[], text: string): number {
+  return candidates.filter((pattern) => pattern.test(text)).length;
+}
+
+function hasWarningSigns({ mortality, actions, contexts }: Patterns, text: string): boolean {
+  if (countMatches(mortality, text) > 0) return true;
+  const actionCount = countMatches(actions, text);
+  return actionCount > 0 && actionCount + countMatches(contexts, text) >= 2;
 }
 
 function isRiskAnswer(answer = ""): boolean {
-  const text = normalizeText(answer).replace(BENIGN_PATTERN, ".");
-  if (CONCEPT_PATTERNS.some((pattern) => pattern.test(text))) return true;
-  return hasWarningSigns(text) && !PROTECTIVE_PATTERN.test(text);
+  const normalizedText = normalizeText(answer);
+  // One cheap pass rules out an answer that has no keyword.
+  if (!KEYWORD_PATTERN.test(normalizedText)) return false;
+
+  patterns ??= compilePatterns();
+  const text = normalizedText.replace(patterns.benign, ".");
+  if (patterns.concepts.some((pattern) => pattern.test(text))) return true;
+  return hasWarningSigns(patterns, text) && !patterns.protective.test(text);
 }
 
 /** Screens English answers for suicide and self-harm. docs/server.md states its limits. */
 export function mentionsSelfHarm(answers: Partial<Record<string, string>>): boolean {
-  const texts = Object.values(answers);
-  // One cheap pass over all answers rules out a questionnaire that has no keyword.
-  return KEYWORD_PATTERN.test(normalizeText(texts.join(". "))) && texts.some(isRiskAnswer);
+  return Object.values(answers).some(isRiskAnswer);
 }
