@@ -3,7 +3,6 @@ import { compilePhrases } from "./pattern-builders";
 import { BEHAVIOR_CONCEPTS } from "./self-harm-behavior";
 import { BENIGN_PHRASES } from "./self-harm-benign-phrases";
 import { IDEATION_CONCEPTS } from "./self-harm-ideation";
-import { KEYWORD_PATTERN } from "./self-harm-keywords";
 import {
   ACTION_SIGNS,
   CONTEXT_SIGNS,
@@ -44,12 +43,8 @@ function hasWarningSigns({ mortality, actions, contexts }: Patterns, text: strin
 }
 
 function isRiskAnswer(answer = ""): boolean {
-  const normalizedText = normalizeText(answer);
-  // One cheap pass rules out an answer that has no keyword.
-  if (!KEYWORD_PATTERN.test(normalizedText)) return false;
-
   patterns ??= compilePatterns();
-  const text = normalizedText.replace(patterns.benign, ".");
+  const text = normalizeText(answer).replace(patterns.benign, ".");
   if (patterns.concepts.some((pattern) => pattern.test(text))) return true;
   return hasWarningSigns(patterns, text) && !patterns.protective.test(text);
 }
