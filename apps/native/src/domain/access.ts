@@ -26,7 +26,7 @@ const PREMIUM_ACCESS: Access = {
   maxMilestoneHours: Infinity,
 };
 
-/** The one place that decides what a tier may do. Returns a constant, so it suits a selector. */
+/** The only function that decides what a tier may do. Returns a constant, so it suits a selector. */
 export function getAccess(entitlement: Entitlement, now: number): Access {
   return now <= getPremiumDeadline(entitlement) ? PREMIUM_ACCESS : FREE_ACCESS;
 }

@@ -11,7 +11,7 @@ import { useFormat } from "./use-format";
 import { useNotificationSync } from "./use-notification-sync";
 import { useWidgetSync } from "./use-widget-sync";
 
-/** The one place that updates notifications and the widget from stored data. */
+/** The only function that updates notifications and the widget from stored data. */
 export function useDerivedState(): void {
   const revision = useRevisionStore((state) => state.revision);
   const settings = useSettingsStore();

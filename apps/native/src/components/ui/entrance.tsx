@@ -5,7 +5,7 @@ import { useAnimatedFraction } from "./use-animated-fraction";
 
 const BASE_DISTANCE = 10;
 
-/** Rises into place on mount. A higher `index` rises from further down. */
+/** Slides up on mount. A higher `index` starts further down. */
 export function Entrance({ index = 0, children }: PropsWithChildren<{ index?: number }>) {
   const progress = useAnimatedFraction(1);
   const style = useAnimatedStyle(() => ({

@@ -9,7 +9,7 @@ import { Text } from "./text";
 
 type ScreenHeaderProps = {
   title?: string;
-  /** Shows Close in place of Back. */
+  /** Shows Close instead of Back. */
   isModal?: boolean;
   /** Replaces going back. */
   onBack?: () => void;
