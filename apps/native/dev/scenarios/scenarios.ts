@@ -1,7 +1,7 @@
 import { HABIT_KINDS } from "@wane/api/habit-kinds";
 
 import type { Database } from "@/db/database";
-import { habits, voiceReasons } from "@/db/schema";
+import { deleteAllRecords } from "@/db/queries/delete-data";
 import type { Entitlement } from "@/domain/entitlement";
 import { resetStores } from "@/stores/reset-stores";
 import { updateSettings } from "@/stores/settings-store";
@@ -111,8 +111,7 @@ export const SCENARIO_NAMES = Object.keys(SCENARIOS) as ScenarioName[];
 export function applyScenario(database: Database, name: ScenarioName, now: number): Entitlement {
   const { tier, seed } = SCENARIOS[name];
   database.transaction((transaction) => {
-    transaction.delete(habits).run();
-    transaction.delete(voiceReasons).run();
+    deleteAllRecords(transaction);
     seed(transaction, now);
   });
   resetStores();
