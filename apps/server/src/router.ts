@@ -8,8 +8,12 @@ import {
   type PlanSection,
 } from "@wane/api/plan";
 import { mentionsSelfHarm } from "@wane/api/self-harm";
+import { getSelfHarmRules } from "@wane/api/self-harm-rules";
 
 import type { PlanContent, PlanGenerator } from "./plan-generator";
+import { createRuleSelector } from "./rule-index/rule-selector";
+
+const selectSelfHarmRules = createRuleSelector(getSelfHarmRules());
 
 function buildSections(kind: HabitKind, content: PlanContent): PlanSection[] {
   const warnings = kind === "alcohol" ? [ALCOHOL_WITHDRAWAL_WARNING] : [];
@@ -30,9 +34,8 @@ export function createRouter(generatePlan: PlanGenerator) {
   return implementer.router({
     plan: implementer.plan.handler(async ({ input, signal }) => {
       const { lastRelapseCause, reasons, alternativeActivities } = input.answers;
-      if (mentionsSelfHarm({ lastRelapseCause, reasons, alternativeActivities })) {
-        return CRISIS_RESPONSE;
-      }
+      const typedAnswers = { lastRelapseCause, reasons, alternativeActivities };
+      if (mentionsSelfHarm(typedAnswers, selectSelfHarmRules)) return CRISIS_RESPONSE;
 
       const plan = await generatePlan(input, signal);
       if (plan === "crisis") return CRISIS_RESPONSE;

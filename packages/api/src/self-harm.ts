@@ -1,55 +1,35 @@
 import { normalizeText } from "./normalize-text";
 import { compilePhrases } from "./pattern-builders";
-import { BEHAVIOR_CONCEPTS } from "./self-harm-behavior";
 import { BENIGN_PHRASES } from "./self-harm-benign-phrases";
-import { IDEATION_CONCEPTS } from "./self-harm-ideation";
-import {
-  ACTION_SIGNS,
-  CONTEXT_SIGNS,
-  MORTALITY_SIGNS,
-  PROTECTIVE_CONTEXT,
-} from "./self-harm-warning-signs";
+import { getSelfHarmRules, type RuleCategory, type SelfHarmRule } from "./self-harm-rules";
 
-function compileSigns(signs: Record<string, string>): RegExp[] {
-  return Object.values(signs).map((sign) => compilePhrases([sign]));
+// Compiled on first use, for the same reason as the rules.
+let benignPattern: RegExp | undefined;
+
+function removeBenignPhrases(text: string): string {
+  benignPattern ??= compilePhrases(BENIGN_PHRASES, "g");
+  return text.replace(benignPattern, ".");
 }
 
-function compilePatterns() {
-  return {
-    benign: compilePhrases(BENIGN_PHRASES, "g"),
-    concepts: [...BEHAVIOR_CONCEPTS, ...IDEATION_CONCEPTS].map((phrases) =>
-      compilePhrases(phrases),
-    ),
-    mortality: compileSigns(MORTALITY_SIGNS),
-    actions: compileSigns(ACTION_SIGNS),
-    contexts: compileSigns(CONTEXT_SIGNS),
-    protective: compilePhrases([PROTECTIVE_CONTEXT]),
-  };
+/** `categories` has one entry for each rule that an answer matches. */
+function indicatesRisk(categories: RuleCategory[]): boolean {
+  if (categories.includes("concept")) return true;
+  if (categories.includes("protective")) return false;
+  if (categories.includes("mortality")) return true;
+  return categories.includes("action") && categories.length >= 2;
 }
 
-type Patterns = ReturnType<typeof compilePatterns>;
-
-// Compiled on first use: Hermes compiles a pattern as it is constructed, which would delay launch.
-let patterns: Patterns | undefined;
-
-function countMatches(candidates: RegExp[], text: string): number {
-  return candidates.filter((pattern) => pattern.test(text)).length;
-}
-
-function hasWarningSigns({ mortality, actions, contexts }: Patterns, text: string): boolean {
-  if (countMatches(mortality, text) > 0) return true;
-  const actionCount = countMatches(actions, text);
-  return actionCount > 0 && actionCount + countMatches(contexts, text) >= 2;
-}
-
-function isRiskAnswer(answer = ""): boolean {
-  patterns ??= compilePatterns();
-  const text = normalizeText(answer).replace(patterns.benign, ".");
-  if (patterns.concepts.some((pattern) => pattern.test(text))) return true;
-  return hasWarningSigns(patterns, text) && !patterns.protective.test(text);
-}
-
-/** Screens English answers for suicide and self-harm. docs/server.md states its limits. */
-export function mentionsSelfHarm(answers: Partial<Record<string, string>>): boolean {
-  return Object.values(answers).some(isRiskAnswer);
+/**
+ * Screens English answers for suicide and self-harm. docs/server.md states its limits.
+ * `selectRules` may leave out only rules that cannot match `text`.
+ */
+export function mentionsSelfHarm(
+  answers: Partial<Record<string, string>>,
+  selectRules: (text: string) => SelfHarmRule[] = getSelfHarmRules,
+): boolean {
+  return Object.values(answers).some((answer = "") => {
+    const text = removeBenignPhrases(normalizeText(answer));
+    const matchedRules = selectRules(text).filter(({ pattern }) => pattern.test(text));
+    return indicatesRisk(matchedRules.map(({ category }) => category));
+  });
 }

@@ -1,15 +1,7 @@
-import { readFileSync } from "node:fs";
-
 import { describe, expect, test } from "vitest";
 
 import { mentionsSelfHarm } from "../src/self-harm";
-
-/** Reads the answers with `label` from a model-labelled set of "label, tab, answer" lines. */
-function readAnswers(setName: "tuning" | "known-errors" | "held-out", label: string) {
-  const file = new URL(`fixtures/self-harm-${setName}.txt`, import.meta.url);
-  const lines = readFileSync(file, "utf8").trim().split("\n");
-  return lines.filter((line) => line.startsWith(label)).map((line) => line.slice(label.length + 1));
-}
+import { readAnswers } from "./labelled-answers";
 
 function countFlagged(answers: string[]) {
   return answers.filter((answer) => mentionsSelfHarm({ answer })).length;
