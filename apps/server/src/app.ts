@@ -1,4 +1,4 @@
-import { createRouterClient, ORPCError } from "@orpc/server";
+import { createProcedureClient, ORPCError } from "@orpc/server";
 import type { PlanRequest } from "@wane/api/plan-answers";
 import { Hono, type Context } from "hono";
 import { cors } from "hono/cors";
@@ -8,6 +8,7 @@ import { generateCatalogPlan } from "./catalog/generator";
 import type { Config } from "./config";
 import { createRateLimit, limitBody } from "./limits";
 import { createModelGenerator } from "./model/generator";
+import { waitForBatch } from "./request-batch";
 import { createRouter } from "./router";
 
 /** Replies in oRPC's error format, which the app's client decodes. */
@@ -24,7 +25,7 @@ function rejectMalformedJson(): never {
 
 export function createApp(config: Config): Hono {
   const generatePlan = config.model ? createModelGenerator(config.model) : generateCatalogPlan;
-  const procedures = createRouterClient(createRouter(generatePlan));
+  const callPlanProcedure = createProcedureClient(createRouter(generatePlan).plan);
   const { isAllowedOrigin } = config;
   const app = new Hono();
 
@@ -39,7 +40,8 @@ export function createApp(config: Config): Hono {
     const body = await context.req.json<PlanRequest>().catch(rejectMalformedJson);
     // Reading `signal` allocates it, and only a model call can be cancelled.
     const signal = config.model && context.req.raw.signal;
-    return context.json(await procedures.plan(body, { signal }));
+    await waitForBatch();
+    return context.json(await callPlanProcedure(body, { signal }));
   });
 
   return app.onError(sendError);

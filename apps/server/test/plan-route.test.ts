@@ -34,6 +34,17 @@ test.each(["lastRelapseCause", "reasons", "alternativeActivities"])(
   },
 );
 
+test("answers each of several simultaneous requests with its own plan", async () => {
+  const url = await startApp();
+  const reasons = ["For my son", "For my lungs", "For the money"];
+  const plans = await Promise.all(
+    reasons.map((reason) => fetchPlan(url, buildRequest({ reasons: reason }))),
+  );
+  expect(plans.map((plan) => JSON.stringify(plan))).toEqual(
+    reasons.map((reason) => expect.stringContaining(reason)),
+  );
+});
+
 test("reports health", async () => {
   const response = await fetch(`${await startApp()}/health`);
   expect(await response.json()).toEqual({ status: "ok" });
