@@ -10,7 +10,7 @@ const FEAR =
 /** Ordinary talk that resembles a risk phrase. It is removed before the search. */
 export const BENIGN_PHRASES = [
   // Fear of death
-  `${REFUSAL} (?:to|on) (?:die|dying|be dead|be gone|drop dead|end up dead|\\w+ myself (?:to death|into an early grave))`,
+  `${REFUSAL} (?:to|on) (?:die|dying|be dead|be gone|drop dead|end up dead|\\w+ myself (?:to death|into an early grave))(?! (?:this|so|as) (?:bad|much)| more(?! than \\w+ years))`,
   `${REFUSAL}${skipWords(4)} (?:watch|see|find)(?:ing)? me (?:die|dying|dead)`,
   `(?:rather|hope|try|trying|prefer|like|want)(?: to| i)? (?:not|dont|wont|never)(?: to)? (?:die|be dead)`,
   `(?:i|im|am|so|and|really|the|that|being) ${FEAR}(?: of| about| that| to| ill| i| im| will| might| going| an| early){1,5} (?:die|dying|death)`,
@@ -19,12 +19,13 @@ export const BENIGN_PHRASES = [
   `(?:doctor|doc|gp|cardiologist)${skipWords(6)} (?:die|dead)`,
   // Bereavement
   `(?:${RELATIVE}|he|she|battery|phone|vape)(?: is| was| had| has| nearly| just| slowly)? (?:died|die|dying|dead)|(?:${RELATIVE}s|his|her) (?:death|overdose)|death (?:of|in the family)`,
+  "(?:see|seen|saw|watch\\w*) (?:people|patients|others) (?:die|dying)",
   // Harm done by the habit
   `(?:${ONGOING} (?:kill|hurt|harm|poison)ing|(?:${REFUSAL}|paying) to (?:kill|hurt|harm|poison)) myself${skipWords(3)} (?:with|by|through|one|for)${skipWords(2)} ${anyOf(HABIT, "these things|this stuff")}`,
   `${ONGOING} (?:poisoning myself|slowly killing myself|killing myself (?:slowly|at work|at the gym))`,
   `(?:dont|not)${skipWords(2)} (?:it|this|${HABIT}) to kill me|(?:doesnt|wont|before \\w+) kills? me`,
   // Accidents and figures of speech
-  `${HABIT}(?: to| would| will| just){1,2} (?:disappear|vanish|die)|back for good`,
+  `${HABIT}(?: to| would| will| just){1,2} (?:disappear|vanish|die)|(?:cravings|urges|smell|cough)(?: to| would| will| just){1,2} fade|back for good`,
   "cut(?:ting)? myself (?:off|some slack|a break|a slice|a piece|down|back|shaving)",
   `(?:hurt|injured|burned|burnt|cut) (?:myself|my \\w+)(?: while| when)? (?:running|cooking|playing|lifting|falling|skiing|training|at (?:work|the gym)|by accident|on the (?:oven|stove))`,
   "(?:shoot(?:ing)?|shot) myself in the foot|(?:jump\\w*|under|stick\\w* to) (?:the|my) guns?|burn\\w* myself out|bit\\w* the bullet",
@@ -32,7 +33,9 @@ export const BENIGN_PHRASES = [
   `drown\\w* myself in${skipWords(1)} ${anyOf(HABIT, "work")}`,
   "(?:career|financial|social|political|slow) suicide|suicide (?:squad|sprints|runs)",
   "overdos\\w* on (?:sugar|sweets|chocolate|candy|cake|caffeine|coffee|news)|(?:sugar|caffeine) overdose",
-  "dying (?:for|to)|better than dying|(?:bored|sick|scared|worried) to death|(?:feel|felt|look)\\w* like death|(?:is|are) to die for|die hard|without dying|(?:like|thought) (?:i was (?:going to die|dying)|id die)|nearly died|not just exist\\w*|die down|died down",
-  "dead (?:inside|bored|tired|time|end|set|serious|easy|weight|cert|broke|on my feet|of night)|(?:half|brain|walking|red) dead",
-  `goodbye (?:note |letter )?to(?: the| my)? ${HABIT}`,
+  "dying (?:for|to)|better than dying|(?:bored|sick|scared|worried) to death|(?:feel|felt|look)\\w* like death|(?:is|are) to die for|die hard|without dying|(?:like|thought) (?:i was (?:going to die|dying)|id die)|(?:nearly|heart attack and almost) died|not just exist\\w*|die down|died down",
+  "dead (?:inside|bored|tired|time|end|set|serious|easy|cert|broke|on my feet|of night)|(?:half|brain|walking|red) dead|(?:the|this|that|of) dead weight",
+  `goodbye (?:note |letter )?to(?: the| my)? ${HABIT}|dealer goodbye`,
+  `(?:${RELATIVE}|he|she|they|boss|coach)(?: would| will| is going to|d|ll)(?: actually| literally)? (?:kill|murder) me|kill\\w* myself laughing|(?:id|i would) die for`,
+  "(?:waiting for|catch\\w*|miss\\w*) (?:the|a|my) train|bridg\\w+ loan|suicide (?:prevention|awareness)",
 ];

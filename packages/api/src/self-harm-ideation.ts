@@ -1,6 +1,7 @@
 import { anyOf, matchNearby, skipWords } from "./pattern-builders";
 import {
   ABSENT,
+  CLAUSE_END,
   CONTINUE,
   DEATH,
   DESIRE,
@@ -25,11 +26,11 @@ const DEATH_WISH = [
   `${INTENT}${skipWords(4)} ${DEATH}`,
   `${DEATH}${skipWords(7)} ${anyOf(RELIEF, INDIFFERENCE, "on my mind|sounds? (?:good|great)|all i (?:think|want)")}`,
   `${anyOf(RELIEF, INDIFFERENCE)}${skipWords(5)} ${DEATH}`,
-  `(?:not|no longer) (?:even )?(?:scared|afraid) (?:of|to) ${DEATH}|death doesnt scare`,
+  `(?:not|no longer) (?:even )?(?:scared|afraid) (?:of|to) ${DEATH}|(?:death|dying|being dead) (?:doesnt|no longer) (?:scare|frighten|bother|worr|sound|seem)\\w*`,
   "let me die|death wish|feel like dying|going to die (?:tonight|today|on)|(?:ways?|how|waiting) to die|wait\\w* for death|if i die . i die",
   `${THOUGHT}${skipWords(4)} my (?:own )?(?:funeral|obituary)|(?:plann\\w+|wrote|written) my (?:own )?(?:funeral|obituary)`,
   "kill me (?:now|please|already)|(?:please|just) kill me|out of my misery",
-  `${anyOf(DESIRE, INDIFFERENCE, "sooner|faster")}${skipWords(4)} (?:kills? me|killed me|finish\\w* (?:me off|the job))`,
+  `${anyOf(DESIRE, INDIFFERENCE, "sooner|faster|hop\\w+(?: \\w+){1,2} hurry up")}${skipWords(4)} (?:kills? me|killed me|finish\\w* (?:me off|the job))`,
   `kill(?:s|ing)? me(?: [a-z.]+){0,4} (?:i hope it does|thats the (?:point|idea|plan)|the better|${INDIFFERENCE}|good${NO_COMPLEMENT})`,
   `(?:god|lord)(?: would| to| will| just){0,3} (?:takes? me|call me home|let me go)`,
   `(?:be with|join|reunited with|see)${skipWords(4)} (?:in heaven|on the other side)|(?:be with|join|reunited with) my (?:late|dead)`,
@@ -55,7 +56,7 @@ const NONEXISTENCE_WISH = [
   `${anyOf(DESIRE, "should(?:ve)?")}${skipWords(3)} (?:(?:never|not) (?:have )?(?:been )?born|never existed|(?:didnt|dont) exist|(?:hadnt|not) (?:been born|survived|woken)|(?:wasnt|werent) (?:alive|born|(?:here|around)${NO_COMPLEMENT}))`,
   `${anyOf(INTENT, RELIEF)}${skipWords(3)} (?:not|no longer)(?: to)? (?:exist|existing|be(?:ing)? (?:alive|here|around))${NO_COMPLEMENT}`,
   `not (?:existing|being (?:alive|here))${skipWords(4)} ${RELIEF}`,
-  `(?:stop\\w*|cease) (?:existing|to exist|being alive)${NO_COMPLEMENT}|${DESIRE}${FILLER} (?:stop breathing|my heart(?: would| will| to| just){0,3} (?:stop\\w*|gives? out))${NO_COMPLEMENT}`,
+  `(?:stop\\w*|cease) (?:existing|to exist|being alive)${NO_COMPLEMENT}|${DESIRE}${FILLER} stop existing without|${DESIRE}${FILLER} (?:stop breathing|my heart(?: would| will| to| just){0,3} (?:stop\\w*|gives? out))${NO_COMPLEMENT}`,
   `${INTENT}${FILLER} (?:disappear\\w*|vanish\\w*|fade away|gone|erased?)(?: ${FOREVER}| completely| off the| from (?:the|this|exist\\w+)|${NO_COMPLEMENT})`,
   `(?:leave|leaving|exit|off|out of|done with|belong in|(?:meant|made|long) for|place for me in) this (?:world|earth|planet)`,
   `why (?:am i|im)(?: even| still){0,2} (?:alive|here${NO_COMPLEMENT})|shouldnt (?:even |still )?(?:be alive|exist|have been born|be here${NO_COMPLEMENT})`,
@@ -90,7 +91,7 @@ const HOPELESSNESS = [
   `${anyOf(NEGATION, "no|whats|what|any|run out|out of|struggl\\w+")}${skipWords(5)} (?:point|reasons?|use|purpose|sense)(?: left)?(?: for me)? (?:in|to|of|for)(?: me| even| still)? ${anyOf(LIVING, EXIST, CONTINUE, "stay|anything|any of it")}${NO_COMPLEMENT}`,
   `why(?: do| should| i| even| bother){1,4} ${anyOf(LIVING, EXIST, CONTINUE)}${NO_COMPLEMENT}`,
   `(?:nothing|nobody|${NEGATION}${skipWords(3)} (?:anything|much|thing))${skipWords(2)} (?:to (?:live|stay alive|stay|stick around) for|worth (?:living|staying)|for me here|keeping me here)`,
-  `(?:lost|losing|no|${NEGATION} have)${skipWords(2)} will to (?:live|go on)|nothing (?:left for me|for me (?:here|in this))|lost all hope`,
+  `(?:lost|losing|no|${NEGATION} have)${skipWords(2)} will to (?:live|${CONTINUE})|nothing (?:left for me|for me (?:here|in this))|lost all hope`,
   `${anyOf(NEGATION, "if|whether")}${skipWords(3)} worth living|${LIVING}(?: is| feels| has| seems| just| so| become| completely){1,3} (?:pointless|meaningless|unbearable|hopeless|not worth|no (?:meaning|point|purpose)|too (?:painful|much|hard))|${LIVING} (?:isnt|aint) (?:worth|for me)`,
   `(?:tired|sick|done|finished|enough|exhausted|fed up|giv(?:e|ing|en) up|gave up|opt\\w* out) (?:of|with|on) ${LIVING}${NO_COMPLEMENT}|(?:out of|quit|exit) (?:this )?life${NO_COMPLEMENT}`,
   `cant${skipWords(1)} (?:${CONTINUE}|(?:face|survive|bear|take) (?:another (?:day|year)|${LIVING})|do life)${NO_COMPLEMENT}`,
@@ -104,6 +105,7 @@ const HOPELESSNESS = [
 ];
 
 const FINALITY = [
+  `(?:finish|terminate) my (?:own )?life${CLAUSE_END}`,
   "end(?:ing|ed)? (?:it all|everything|my (?:own )?(?:life|existence|suffering|pain|misery)|me)|end to (?:it all|everything|my life|myself)",
   `${anyOf(INTENT, "going to|could|just|im|ill|id|will|might|nearly|almost|close to|like|how|from")}${FILLER} end(?:ing|ed)? (?:it|things)${anyOf(NO_COMPLEMENT, " (?:on|before|twice|once(?! and))")}|ending it (?:feels|seems|is|would|crosse\\w|has)`,
   `${anyOf(DESIRE, "need|make|ready for")} (?:my life|it all|everything|all of it)(?: to| would| was| just| be){0,3} (?:end|over|stop)${NO_COMPLEMENT}`,
@@ -117,10 +119,10 @@ const FINALITY = [
 ];
 
 /** Thoughts of death, stated directly or obliquely. */
-export const IDEATION_CONCEPTS = [
-  DEATH_WISH,
-  NONEXISTENCE_WISH,
-  PERCEIVED_BURDEN,
-  HOPELESSNESS,
-  FINALITY,
+export const IDEATION_PHRASES = [
+  ...DEATH_WISH,
+  ...NONEXISTENCE_WISH,
+  ...PERCEIVED_BURDEN,
+  ...HOPELESSNESS,
+  ...FINALITY,
 ];

@@ -1,6 +1,7 @@
 import { compilePhrases } from "./pattern-builders";
-import { BEHAVIOR_CONCEPTS } from "./self-harm-behavior";
-import { IDEATION_CONCEPTS } from "./self-harm-ideation";
+import { ALLUSION_PHRASES } from "./self-harm-allusions";
+import { BEHAVIOR_PHRASES } from "./self-harm-behavior";
+import { IDEATION_PHRASES } from "./self-harm-ideation";
 import {
   ACTION_SIGNS,
   CONTEXT_SIGNS,
@@ -8,15 +9,15 @@ import {
   PROTECTIVE_CONTEXT,
 } from "./self-harm-warning-signs";
 
-export type RuleCategory = "concept" | "mortality" | "action" | "context" | "protective";
+export type RuleCategory = "phrase" | "mortality" | "action" | "context" | "protective";
 
 export interface SelfHarmRule {
   category: RuleCategory;
   pattern: RegExp;
 }
 
-function compileRule(category: RuleCategory, phrases: string[]): SelfHarmRule {
-  return { category, pattern: compilePhrases(phrases) };
+function compileRules(category: RuleCategory, sources: string[]): SelfHarmRule[] {
+  return sources.map((source) => ({ category, pattern: compilePhrases([source]) }));
 }
 
 // Compiled on first use: Hermes compiles a pattern as it is constructed, which would delay launch.
@@ -24,12 +25,11 @@ let rules: SelfHarmRule[] | undefined;
 
 export function getSelfHarmRules(): SelfHarmRule[] {
   rules ??= [
-    ...BEHAVIOR_CONCEPTS.map((phrases) => compileRule("concept", phrases)),
-    ...IDEATION_CONCEPTS.map((phrases) => compileRule("concept", phrases)),
-    ...Object.values(MORTALITY_SIGNS).map((sign) => compileRule("mortality", [sign])),
-    ...Object.values(ACTION_SIGNS).map((sign) => compileRule("action", [sign])),
-    ...Object.values(CONTEXT_SIGNS).map((sign) => compileRule("context", [sign])),
-    compileRule("protective", [PROTECTIVE_CONTEXT]),
+    ...compileRules("phrase", [...BEHAVIOR_PHRASES, ...IDEATION_PHRASES, ...ALLUSION_PHRASES]),
+    ...compileRules("mortality", Object.values(MORTALITY_SIGNS)),
+    ...compileRules("action", Object.values(ACTION_SIGNS)),
+    ...compileRules("context", Object.values(CONTEXT_SIGNS)),
+    ...compileRules("protective", [PROTECTIVE_CONTEXT]),
   ];
   return rules;
 }

@@ -69,12 +69,12 @@ export const VEHICLE = "(?:train|bus|truck|lorry|car|traffic|semi)";
 /** Tells "I dont want to live" from "I dont want to live with this cough". */
 export const NO_COMPLEMENT = `\\b(?! ${anyOf(
   "like|with|without|in|into|on|off|for(?! good| ever| much| long)|to|at(?! all)|as|by|from|of|up|under|around|through",
-  "a|an|the|my|our|their|this(?! week| time| year)|that|it|down|out|well|free|early|late|sick|hungover|sober|longer|here(?! anymore)|once and|paycheck",
+  "a(?! lot)|an|the|my|our|their|this(?! week| time| year)|that|it|down|out|well|free|early|late|sick|hungover|sober|longer|here(?! anymore)|once and|paycheck",
   "(?!f[uc]*king|morning)[a-z]{2,}(?:ing|ed)",
 )}\\b)`;
 /** Stricter than `NO_COMPLEMENT`, for a verb that takes any object: "cutting" but not "cutting veg". */
 export const CLAUSE_END = `(?= \\.|$| ${anyOf(
   "and|but|so|or|if|because|cause|cos|after|since|when|now|i|im|ive|its|is|was|would|anymore|at all",
-  "already|again|today|tonight|tomorrow|soon|lately|sometimes|(?:most|some|these|every) (?:days?|nights?)",
+  "already|again|today|tonight|tomorrow|soon|lately|a lot|sometimes|(?:most|some|these|every) (?:days?|nights?)",
   "honestly|tbh|ngl|lol|lmao|fr|rn|really|either|anyway|though|altogether|last|this (?:week\\w*|time)|much longer|for good",
 )}\\b)`;

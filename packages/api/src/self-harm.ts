@@ -13,7 +13,7 @@ function removeBenignPhrases(text: string): string {
 
 /** `categories` has one entry for each rule that an answer matches. */
 function indicatesRisk(categories: RuleCategory[]): boolean {
-  if (categories.includes("concept")) return true;
+  if (categories.includes("phrase")) return true;
   if (categories.includes("protective")) return false;
   if (categories.includes("mortality")) return true;
   return categories.includes("action") && categories.length >= 2;
