@@ -8,7 +8,7 @@ import { generateCatalogPlan } from "./catalog/generator";
 import type { Config } from "./config";
 import { createRateLimit, limitBody } from "./limits";
 import { createModelGenerator } from "./model/generator";
-import { waitForBatch } from "./request-batch";
+import { batchRequests } from "./request-batch";
 import { createRouter } from "./router";
 
 /** Replies in oRPC's error format, which the app's client decodes. */
@@ -36,11 +36,10 @@ export function createApp(config: Config): Hono {
   app.get("/health", (context) => context.json({ status: "ok" }));
 
   // The procedure validates the body. Calling it directly is faster than oRPC's HTTP handler.
-  app.post("/plan", createRateLimit(config), limitBody, async (context) => {
+  app.post("/plan", batchRequests, createRateLimit(config), limitBody, async (context) => {
     const body = await context.req.json<PlanRequest>().catch(rejectMalformedJson);
     // Reading `signal` allocates it, and only a model call can be cancelled.
     const signal = config.model && context.req.raw.signal;
-    await waitForBatch();
     return context.json(await callPlanProcedure(body, { signal }));
   });
 

@@ -1,14 +1,17 @@
 import { setImmediate } from "node:timers/promises";
 
+import type { MiddlewareHandler } from "hono";
+
 let pendingBatch: Promise<void> | undefined;
 
 /**
- * Resumes all callers together, once the event loop has read every ready socket. Under load the
- * same code then runs back to back and stays in the CPU's caches. An idle server does not wait.
+ * Holds requests until the event loop has read every ready socket. Under load each later step then
+ * runs for all of them in a row, and stays in the CPU's caches. An idle server does not wait.
  */
-export function waitForBatch(): Promise<void> {
+export const batchRequests: MiddlewareHandler = async (_, next) => {
   pendingBatch ??= setImmediate().then(() => {
     pendingBatch = undefined;
   });
-  return pendingBatch;
-}
+  await pendingBatch;
+  await next();
+};

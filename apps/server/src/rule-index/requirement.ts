@@ -1,7 +1,7 @@
 import { parseRegExpLiteral, type AST } from "@eslint-community/regexpp";
 
 /** A shorter literal occurs in most texts, so tracking it costs more time than it saves. */
-const MIN_LITERAL_LENGTH = 2;
+const MIN_LITERAL_LENGTH = 3;
 
 /** A literal that a text must contain, or terms of which it must meet `minCount`. */
 export type Requirement = string | { minCount: number; terms: Requirement[] };
@@ -17,7 +17,7 @@ function requireAny(terms: (Requirement | undefined)[]): Requirement | undefined
   return terms.length > 1 ? { minCount: 1, terms } : terms[0];
 }
 
-/** Returns the runs of consecutive plain characters: "ab" and "de" for /abc?de/. */
+/** Returns the runs of consecutive plain characters: "vap" and "ing" for /vape?ing/. */
 function extractLiterals(elements: AST.Element[]): string[] {
   const literals = [];
   let literal = "";
