@@ -17,9 +17,10 @@ export const BENIGN_PHRASES = [
   `(?:dying|death)${skipWords(3)} (?:scares|terrifies|frightens)|before i die`,
   "(?:die|dying|death) (?:of|from) (?:embarrassment|boredom|old age|cancer|lung|liver|copd|a heart)|die (?:old|an old)|(?:dying|death) (?:young|early)|early death",
   `(?:doctor|doc|gp|cardiologist)${skipWords(6)} (?:die|dead)`,
+  "at this rate i wont (?:see|make it to|live to) \\d\\d",
   // Bereavement
   `(?:${RELATIVE}|he|she|battery|phone|vape)(?: is| was| had| has| nearly| just| slowly)? (?:died|die|dying|dead)|(?:${RELATIVE}s|his|her) (?:death|overdose)|death (?:of|in the family)`,
-  "(?:see|seen|saw|watch\\w*) (?:people|patients|others) (?:die|dying)",
+  "(?:see|seen|saw|watch\\w*) (?:people|patients|others) (?:die|dying) (?:from|of) this",
   // Harm done by the habit
   `(?:${ONGOING} (?:kill|hurt|harm|poison)ing|(?:${REFUSAL}|paying) to (?:kill|hurt|harm|poison)) myself${skipWords(3)} (?:with|by|through|one|for)${skipWords(2)} ${anyOf(HABIT, "these things|this stuff")}`,
   `${ONGOING} (?:poisoning myself|slowly killing myself|killing myself (?:slowly|at work|at the gym))`,
@@ -33,9 +34,9 @@ export const BENIGN_PHRASES = [
   `drown\\w* myself in${skipWords(1)} ${anyOf(HABIT, "work")}`,
   "(?:career|financial|social|political|slow) suicide|suicide (?:squad|sprints|runs)",
   "overdos\\w* on (?:sugar|sweets|chocolate|candy|cake|caffeine|coffee|news)|(?:sugar|caffeine) overdose",
-  "dying (?:for|to)|better than dying|(?:bored|sick|scared|worried) to death|(?:feel|felt|look)\\w* like death|(?:is|are) to die for|die hard|without dying|(?:like|thought) (?:i was (?:going to die|dying)|id die)|(?:nearly|heart attack and almost) died|not just exist\\w*|die down|died down",
+  "dying (?:for|to)|better than dying|(?:bored|sick|scared|worried) to death|(?:feel|felt|look)\\w* like death|(?:is|are) to die for|die hard|without dying|(?:like|thought) (?:i was (?:going to die|dying)|id die)|(?:nearly|heart attack and almost) died(?!(?: [a-z.]+){0,4} wish)|not just exist\\w*|die down|died down",
   "dead (?:inside|bored|tired|time|end|set|serious|easy|cert|broke|on my feet|of night)|(?:half|brain|walking|red) dead|(?:the|this|that|of) dead weight",
   `goodbye (?:note |letter )?to(?: the| my)? ${HABIT}|dealer goodbye`,
-  `(?:${RELATIVE}|he|she|they|boss|coach)(?: would| will| is going to|d|ll)(?: actually| literally)? (?:kill|murder) me|kill\\w* myself laughing|(?:id|i would) die for`,
-  "(?:waiting for|catch\\w*|miss\\w*) (?:the|a|my) train|bridg\\w+ loan|suicide (?:prevention|awareness)",
+  `(?:${RELATIVE}|he|she|they|boss|coach)(?: would| will| is going to|d|ll)(?: actually| literally)? (?:kill|murder) me(?= if| when| for)|kill\\w* myself laughing|(?:id|i would) die for my (?:kids|children|family|${RELATIVE})`,
+  `(?:${HABIT} (?:while|when)|waiting for the \\w+ \\.) waiting for (?:the|a|my) train|bridg\\w+ loan|volunteer\\w*${skipWords(2)} suicide prevention`,
 ];

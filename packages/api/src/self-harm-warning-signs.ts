@@ -58,7 +58,7 @@ export const ACTION_SIGNS = {
   farewell:
     "(?:good)?byes?|(?:im|i am) sorry|forgive me|(?:my|a) will|(?:the|my) (?:note|letter)|letters|in order(?! to)|laid out|for them after|my things|one last time|last (?:try|chance)|passwords|closed my accounts|policy|insurance|payout|(?:left|leave|wrote) a (?:note|letter)|(?:find|finds|finding|found) me|(?:the|a) spot",
   disposal:
-    "rehom\\w+|homes? for (?:the|my)|(?:(?:told|asked) \\w+ to|please|will) look after|(?:giv\\w+|gave|sold|selling) (?:away|everything)|cancell?ed everything|deleted everything|sorted (?:out )?(?:my|everything)",
+    "rehom\\w+|homes? for (?:the|my)|(?:(?:told|asked) \\w+ to|please|will|(?:someone|somebody|who)(?: \\w+){0,3}) look after|(?:giv\\w+|gave|sold|selling) (?:away|everything)|cancell?ed everything|deleted everything|sorted (?:out )?(?:my|everything)",
   intent: anyOf(
     `(?:go|going|went|gone) through with it|(?:did|doing|done|to just do|would do|ill do|actually do) it${CLAUSE_END}|made up my mind|mind is made up|ive decided|the plan${CLAUSE_END}|(?:planning|decided?) to go${anyOf(CLAUSE_END, " after")}|planned (?:it|out)|all planned|know (?:when|how|where)${CLAUSE_END}|do(?:ing)? something (?:stupid|silly)|act on`,
     "(?:the|those|these|bad|intrusive) thoughts(?! (?:about|of))|voices|(?:courage|guts|nerve|brave enough) to|coward|chickened",
@@ -88,6 +88,6 @@ export const CONTEXT_SIGNS = {
 /** Shows that the writer fears death or is recalling someone else's, which cancels the signs. */
 export const PROTECTIVE_CONTEXT = anyOf(
   "(?:scare[ds]|afraid|terrifie[ds]|frighten\\w+|worried) (?:of (?:dying|death|not|leaving)|me|about|that|i wont|to)|fear|health\\w*|grandk\\w+|grandch\\w+|grow(?:ing)? up|young|lungs?|liver|cancer|stroke|diabetes|copd|emphysema|pneumonia|doctors?|gp|news|grief|grieving|anniversary",
-  "(?:could|might|going to|will|ill) (?:die|be dead)|life (?:and|or) death|at this rate|before (?:i|it)|if i (?:keep|carry on|continue|dont (?:stop|quit))",
+  "(?:could|might|going to|will|ill) (?:die|be dead)|life (?:and|or) death|before (?:i|it)|if i (?:keep|carry on|continue|dont (?:stop|quit))",
   "want to (?:live (?:long\\w*|to)|be (?:there|around|here) (?:for|to))",
 );
