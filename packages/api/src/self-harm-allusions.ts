@@ -86,7 +86,7 @@ const FORESHORTENED_FUTURE = [
 const ENTRAPMENT = [
   `no (?:other )?way out${skipWords(3)} (?:except|but|other than|apart from) (?:one|that|the obvious)|the other way out|way out(?: \\.)? a permanent one`,
   `only (?:exit|way out|escape|option|solution)${skipWords(6)} (?:permanent|final)|(?:pain|hurt\\w*|suffering)${skipWords(2)} (?:stop|end)(?: [a-z.]+){0,3} only${skipWords(3)} one way`,
-  `(?:pain|suffering|everything|it all)${skipWords(2)} (?:end|stop|over) \\. ${FOREVER}|not in a running away way`,
+  "not in a running away way",
 ];
 
 const REMOVING_A_BURDEN = [

@@ -3,13 +3,13 @@ import { addYears } from "date-fns/addYears";
 import milestonesByKind from "@/content/milestones.json";
 
 import type { Habit } from "./habit";
+import { HOURS_PER_WEEK } from "./insights/hours";
 import { getStreakMs } from "./streak";
 import { HOUR_MS } from "./time";
 import { formatCount } from "./wording";
 
 const HOURS_PER_YEAR = 8760;
 const HOURS_PER_MONTH = 730;
-const HOURS_PER_WEEK = 168;
 // An offset this close to a whole number of months is named in months.
 const MONTH_TOLERANCE = 0.05;
 

@@ -10,6 +10,7 @@ import {
 import { TRIGGERS } from "@wane/api/triggers";
 
 import { type CravingLog, TRIGGER_NAMES } from "./craving";
+import { formatTooLongMessage } from "./validation";
 
 const MAX_SUGGESTED_TRIGGERS = 3;
 
@@ -132,7 +133,7 @@ export function validateAnswer(
   const { error } = planAnswersSchema.shape[questionId].safeParse(answer);
   if (!error) return undefined;
   return error.issues.some(({ code }) => code === "too_big")
-    ? `Keep it to ${MAX_ANSWER_LENGTH} characters or fewer.`
+    ? formatTooLongMessage(MAX_ANSWER_LENGTH)
     : MISSING_ANSWER_MESSAGES[QUESTIONS[questionId].type];
 }
 

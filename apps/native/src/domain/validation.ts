@@ -31,8 +31,12 @@ export function validateStreakEnd(
   return validatePastTime(end, now);
 }
 
+export function formatTooLongMessage(maxLength: number): string {
+  return `Keep it to ${maxLength} characters or fewer.`;
+}
+
 function validateLength(text: string, maxLength: number): string | undefined {
-  return text.length > maxLength ? `Keep it to ${maxLength} characters or fewer.` : undefined;
+  return text.length > maxLength ? formatTooLongMessage(maxLength) : undefined;
 }
 
 export function validateLabel(label: string): string | undefined {
